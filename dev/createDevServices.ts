@@ -1,0 +1,25 @@
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+import type { Services } from '@/services/types';
+
+import { throwIfEnabled } from './failures';
+import type { LaunchOptions } from './launchOptions';
+import { addBrowserStandIns } from './stand-ins/addBrowserStandIns';
+import { DevGameStore } from './stand-ins/DevGameStore';
+
+export function createDevServices(options: LaunchOptions): Services {
+  const deviceServices = createDeviceServices();
+  const services = Platform.OS === 'web' ? addBrowserStandIns(deviceServices) : deviceServices;
+
+  return {
+    ...services,
+    store: new DevGameStore(options),
+    shareSheet: {
+      async shareText(text) {
+        throwIfEnabled(options.failures, 'failShare');
+        await services.shareSheet.shareText(text);
+      },
+    },
+  };
+}

@@ -1,0 +1,16 @@
+/** Switches for simulated failures. They are read on every call, so they can change at run time. */
+export interface Failures {
+  failOpen: boolean;
+  failReads: boolean;
+  failWrites: boolean;
+  failShare: boolean;
+}
+
+declare global {
+  /** Exposed by the development entry point for end-to-end tests and the debugger console. */
+  var stoptimeFailures: Failures;
+}
+
+export function throwIfEnabled(failures: Failures, name: keyof Failures): void {
+  if (failures[name]) throw new Error(`Simulated failure: ${name} is enabled.`);
+}

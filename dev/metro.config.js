@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The app's source is in the parent directory.
+config.watchFolders = [path.resolve(__dirname, '..')];
+// expo-sqlite loads SQLite as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

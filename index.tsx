@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { AppRoot } from '@/AppRoot';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+
+// The root layout hides the splash screen when the fonts are loaded.
+void preventAutoHideAsync();
+
+const services = createDeviceServices();
+services.orientation.setRotationAllowed(false);
+
+registerRootComponent(() => <AppRoot services={services} />);
