@@ -1,0 +1,128 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { Button, type ButtonTone } from '@/components/Button';
+import { Overlay } from '@/components/Overlay';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { colors } from '@/styles/colors';
+import { radii, shadows, spacing } from '@/styles/layout';
+
+const FADE_IN = FadeIn.duration(120);
+
+export interface DialogAction {
+  label: string;
+  tone?: ButtonTone;
+  onPress: () => void;
+}
+
+interface ConfirmDialogProps {
+  title: string;
+  message?: string;
+  /** The consequences of confirming, one per line. */
+  details?: readonly string[];
+  /** In order of importance. The dialog adds the cancel button itself. */
+  actions: readonly DialogAction[];
+  /** Called by the cancel button, the backdrop and the back button. */
+  onCancel: () => void;
+  cancelLabel?: string;
+  /** Shown beside the title. */
+  accessory?: ReactNode;
+}
+
+/** A dialog that is open while mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  details = [],
+  actions,
+  onCancel,
+  cancelLabel = 'Cancel',
+  accessory,
+}: ConfirmDialogProps): ReactElement {
+  const isLandscape = useIsLandscape();
+  const insets = useSafeAreaInsets();
+  const paddingVertical = Math.max(insets.top, insets.bottom, spacing.md);
+  const cancelAction: DialogAction = { label: cancelLabel, tone: 'secondary', onPress: onCancel };
+
+  return (
+    <Overlay onDismiss={onCancel}>
+      <Animated.View entering={FADE_IN} style={[styles.backdrop, { paddingVertical }]}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onCancel}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          role="alertdialog"
+          aria-label={title}
+          style={[styles.dialog, isLandscape && styles.landscapeDialog]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.flexible}>
+              {title}
+            </AppText>
+            {accessory}
+          </View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            indicatorStyle="white"
+            style={styles.body}
+            contentContainerStyle={styles.bodyContent}
+          >
+            {message !== undefined && (
+              <AppText color="textSecondary" style={styles.message}>
+                {message}
+              </AppText>
+            )}
+            {details.map((detail, index) => (
+              <View key={index} style={styles.detail}>
+                <AppText>{detail}</AppText>
+              </View>
+            ))}
+          </ScrollView>
+          <View style={[styles.actions, isLandscape && styles.landscapeActions]}>
+            {[...actions, cancelAction].map((action) => (
+              <Button key={action.label} {...action} size="compact" style={isLandscape && styles.flexible} />
+            ))}
+          </View>
+        </View>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    backgroundColor: colors.backdrop,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    flexShrink: 1,
+    gap: spacing.sm,
+    padding: 20,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  landscapeDialog: { maxWidth: 520 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  flexible: { flex: 1 },
+  body: { flexGrow: 0 },
+  bodyContent: { gap: spacing.sm },
+  message: { lineHeight: 22 },
+  detail: { paddingLeft: spacing.md, borderLeftWidth: 2, borderLeftColor: colors.stopped },
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
+  landscapeActions: { flexDirection: 'row-reverse' },
+});

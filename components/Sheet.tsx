@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-actions-sheet';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { Overlay } from '@/components/Overlay';
+import { SheetFrame } from '@/components/SheetFrame';
+import type { Team } from '@/domain/types';
+import { spacing } from '@/styles/layout';
+
+interface SheetProps {
+  /** The parent must unmount the sheet in response. */
+  onClose: () => void;
+  title: string;
+  /** A team name that precedes `title` in the team's colour. */
+  titlePrefix?: { text: string; team: Team };
+  subtitle?: string;
+  headerRight?: ReactNode;
+  /** Fixed below the body, laid out as a row. */
+  footer?: ReactNode;
+  /** When false the body only shrinks, and `children` scroll their own part in `SheetScrollView`. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** A scroll view that hands a downward drag at its top to the enclosing sheet. */
+export const SheetScrollView = ScrollView;
+
+/** A bottom sheet that is open while mounted. */
+export function Sheet({
+  onClose,
+  title,
+  titlePrefix,
+  subtitle,
+  headerRight,
+  footer,
+  isScrollable = true,
+  children,
+}: SheetProps): ReactElement {
+  const fullTitle = titlePrefix ? `${titlePrefix.text} ${title}` : title;
+  return (
+    <Overlay onDismiss={onClose}>
+      <SheetFrame accessibilityLabel={fullTitle} onClose={onClose}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="heading" numberOfLines={2}>
+              {titlePrefix && (
+                <AppText variant="heading" color={titlePrefix.team}>
+                  {`${titlePrefix.text} `}
+                </AppText>
+              )}
+              {title}
+            </AppText>
+            {subtitle !== undefined && (
+              <AppText variant="caption" color="textSecondary">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {headerRight}
+          <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+        </View>
+        {isScrollable ? (
+          <SheetScrollView
+            indicatorStyle="white"
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </SheetScrollView>
+        ) : (
+          <View style={[styles.body, styles.content]}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </SheetFrame>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screenEdge,
+    paddingBottom: spacing.sm,
+  },
+  titles: { flex: 1 },
+  body: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.screenEdge },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.screenEdge,
+  },
+});
