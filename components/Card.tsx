@@ -9,13 +9,12 @@ import { radii, spacing } from '@/styles/layout';
 interface CardProps extends ViewProps {
   /** A team's colour from the top, or both teams' colours from the sides. */
   tint?: Team | 'matchup';
-  padding?: number;
 }
 
-export function Card({ tint, padding = spacing.md, style, children, ...viewProps }: CardProps): ReactElement {
+export function Card({ tint, style, children, ...viewProps }: CardProps): ReactElement {
   const borderColor = tint === 'home' || tint === 'away' ? teamColors[tint].border : colors.border;
   return (
-    <View {...viewProps} style={[styles.card, { padding, borderColor }, style]}>
+    <View {...viewProps} style={[styles.card, { borderColor }, style]}>
       {tint && <Gradient name={tint} />}
       {children}
     </View>
@@ -25,6 +24,7 @@ export function Card({ tint, padding = spacing.md, style, children, ...viewProps
 const styles = StyleSheet.create({
   card: {
     overflow: 'hidden',
+    padding: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
     backgroundColor: colors.surface,

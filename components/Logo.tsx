@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { colors } from '@/styles/colors';
 
@@ -9,7 +9,7 @@ export function Logo({ size = 36 }: { size?: number }): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 40 40" fill="none">
-        <Rect x={15.5} y={0.5} width={9} height={3.5} rx={1.75} fill={colors.home} />
+        <Path d="M17 2.25h6" stroke={colors.home} strokeWidth={3.5} strokeLinecap="round" />
         <Circle cx={20} cy={22.5} r={15} stroke={colors.border} strokeWidth={3.5} />
         <Path d="M20 7.5a15 15 0 1 1-15 15" stroke={colors.away} strokeWidth={3.5} strokeLinecap="round" />
         <Path d="M12 20.5v4a8 3.4 0 0 0 16 0v-4z" fill={colors.textSecondary} />

@@ -2,9 +2,9 @@ import { createContext, useContext, type ReactNode } from 'react';
 
 export interface OverlayActions {
   /** Adds the overlay on top, or replaces the content of an existing `id`. */
-  setOverlay(id: string, content: ReactNode): void;
-  removeOverlay(id: string): void;
-  setFooterHeight(height: number): void;
+  setOverlay: (id: string, content: ReactNode) => void;
+  removeOverlay: (id: string) => void;
+  setFooterHeight: (height: number) => void;
 }
 
 export const OverlayContext = createContext<OverlayActions | null>(null);

@@ -17,7 +17,7 @@ export function SettingGroup({ title, children }: SettingGroupProps): ReactEleme
   return (
     <View style={styles.group}>
       {title !== undefined && <SectionLabel>{title}</SectionLabel>}
-      <Card padding={0} style={styles.card}>
+      <Card style={styles.card}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider />}
@@ -31,5 +31,5 @@ export function SettingGroup({ title, children }: SettingGroupProps): ReactEleme
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
-  card: { paddingHorizontal: spacing.md },
+  card: { paddingVertical: 0 },
 });

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { SettingRow } from '@/components/SettingRow';
 import { Touchable } from '@/components/Touchable';
 import { colors } from '@/styles/colors';
+import { radii } from '@/styles/layout';
 
-const TRACK_COLORS = { false: colors.borderStrong, true: colors.running };
+const THUMB_SIZE = 26;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 2;
 
 interface SwitchRowProps {
   label: string;
@@ -14,8 +18,13 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the touch target; the platform switch only displays `value`. */
+/** The whole row is the touch target. */
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): ReactElement {
+  const thumbPosition = useAnimatedStyle(
+    () => ({ transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 140 }) }] }),
+    [value],
+  );
+
   return (
     <Touchable
       role="switch"
@@ -25,13 +34,8 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
       onPress={() => onChange(!value)}
     >
       <SettingRow label={label} hint={hint}>
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            trackColor={TRACK_COLORS}
-            thumbColor={colors.text}
-            ios_backgroundColor={colors.borderStrong}
-          />
+        <View style={[styles.track, value && styles.activeTrack]}>
+          <Animated.View style={[styles.thumb, thumbPosition]} />
         </View>
       </SettingRow>
     </Touchable>
@@ -39,5 +43,12 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
 }
 
 const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderStrong,
+  },
+  activeTrack: { backgroundColor: colors.running },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.pill, backgroundColor: colors.text },
 });

@@ -3,6 +3,7 @@ import {
   Pressable,
   StyleSheet,
   type AccessibilityActionEvent,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -50,7 +51,7 @@ export function Touchable({
   const playHaptic = usePlayHaptic();
   const hasLongPressFired = useRef(false);
 
-  function handlePressIn(): void {
+  function resetLongPress(): void {
     hasLongPressFired.current = false;
   }
 
@@ -69,6 +70,11 @@ export function Touchable({
     onLongPress?.();
   }
 
+  // Without this, the release can activate whatever the long press opened under the finger.
+  function handleTouchEnd(event: GestureResponderEvent): void {
+    if (hasLongPressFired.current && event.cancelable) event.preventDefault();
+  }
+
   function handleAccessibilityAction(event: AccessibilityActionEvent): void {
     if (event.nativeEvent.actionName === 'longpress') onLongPress?.();
     else onAccessibilityAction?.(event);
@@ -83,8 +89,10 @@ export function Touchable({
       disabled={disabled}
       accessibilityActions={[...longPressActions, ...accessibilityActions]}
       onAccessibilityAction={handleAccessibilityAction}
-      onPressIn={handlePressIn}
+      onTouchStart={resetLongPress}
+      onPressIn={resetLongPress}
       onPress={handlePress}
+      onTouchEnd={handleTouchEnd}
       style={({ pressed }) => [styles.base, style, pressed && pressedStyle, disabled && styles.disabled]}
     >
       {children}

@@ -7,6 +7,9 @@ import type { Game, Team } from '@/domain/types';
 import type { ColorName } from '@/styles/colors';
 import { spacing } from '@/styles/layout';
 
+/** A longer name does not fit beside the score at a width of 360 pt. */
+const MAX_INLINE_NAME_LENGTH = 10;
+
 interface ScoreHeaderProps {
   game: Pick<Game, `${Team}${'Name' | 'Code' | 'Score'}`>;
   /** Dims the other team's score. */
@@ -15,20 +18,23 @@ interface ScoreHeaderProps {
   badge?: ReactNode;
 }
 
-function TeamColumn({ game, team }: { game: ScoreHeaderProps['game']; team: Team }): ReactElement {
-  return (
-    <View style={styles.team}>
-      <TeamCrest team={team} code={game[`${team}Code`]} />
-      <AppText variant="bodyStrong" align="center" numberOfLines={3} style={styles.name}>
-        {game[`${team}Name`]}
-      </AppText>
-    </View>
-  );
-}
-
 export function ScoreHeader({ game, winner = null, badge }: ScoreHeaderProps): ReactElement {
   const { homeName, awayName, homeScore, awayScore } = game;
   const scoreStyle = Math.max(homeScore, awayScore) > 9 && styles.twoDigitScore;
+  const hasLongName = Math.max(homeName.length, awayName.length) > MAX_INLINE_NAME_LENGTH;
+
+  function renderTeam(team: Team): ReactElement {
+    return (
+      <View style={!hasLongName && styles.team}>
+        <TeamCrest team={team} code={game[`${team}Code`]} />
+        {!hasLongName && (
+          <AppText variant="bodyStrong" align="center">
+            {game[`${team}Name`]}
+          </AppText>
+        )}
+      </View>
+    );
+  }
 
   function getScoreColor(team: Team): ColorName {
     return winner === null || winner === team ? 'text' : 'textSecondary';
@@ -36,33 +42,46 @@ export function ScoreHeader({ game, winner = null, badge }: ScoreHeaderProps): R
 
   return (
     <View style={styles.header}>
-      <TeamColumn game={game} team="home" />
-      <View style={styles.center}>
-        <AppText
-          variant="score"
-          color={winner === null ? 'text' : 'textSecondary'}
-          aria-label={`${homeName} ${homeScore}, ${awayName} ${awayScore}`}
-          style={scoreStyle}
-        >
-          <AppText variant="score" color={getScoreColor('home')} style={scoreStyle}>
-            {homeScore}
+      <View style={styles.row}>
+        {renderTeam('home')}
+        <View style={styles.center}>
+          <AppText
+            variant="score"
+            color={winner === null ? 'text' : 'textSecondary'}
+            aria-label={`${homeName} ${homeScore}, ${awayName} ${awayScore}`}
+            style={scoreStyle}
+          >
+            <AppText variant="score" color={getScoreColor('home')} style={scoreStyle}>
+              {homeScore}
+            </AppText>
+            {' – '}
+            <AppText variant="score" color={getScoreColor('away')} style={scoreStyle}>
+              {awayScore}
+            </AppText>
           </AppText>
-          {' – '}
-          <AppText variant="score" color={getScoreColor('away')} style={scoreStyle}>
-            {awayScore}
-          </AppText>
-        </AppText>
-        {badge}
+          {badge}
+        </View>
+        {renderTeam('away')}
       </View>
-      <TeamColumn game={game} team="away" />
+      {hasLongName && (
+        <View style={styles.row}>
+          <AppText variant="bodyStrong" style={styles.name}>
+            {homeName}
+          </AppText>
+          <AppText variant="bodyStrong" align="right" style={styles.name}>
+            {awayName}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  header: { gap: spacing.xs },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   team: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  name: { alignSelf: 'stretch' },
-  center: { minHeight: 64, alignItems: 'center', justifyContent: 'center' },
+  name: { flex: 1 },
+  center: { alignItems: 'center', justifyContent: 'center' },
   twoDigitScore: { fontSize: 46 },
 });

@@ -1,9 +1,11 @@
 import type { Services } from '@/services/types';
 
+import { installBrowserBackButton } from './installBrowserBackButton';
 import { showShareDialog } from './showShareDialog';
 
 /** Replaces the device features that a desktop browser lacks or refuses. */
 export function addBrowserStandIns(services: Services): Services {
+  installBrowserBackButton();
   return {
     ...services,
     shareSheet: { shareText: showShareDialog },
