@@ -1,0 +1,2 @@
+/** Thrown when the rules refuse a command. `message` is shown to the scorekeeper. */
+export class CommandRejection extends Error {}

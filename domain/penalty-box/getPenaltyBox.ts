@@ -1,0 +1,70 @@
+import { cacheByState } from '../cacheByState';
+import { comparePeriodTimes } from '../events';
+import { clampPeriodTime, convertToGameTimeMs, getLatestTime, getPeriodSpans } from '../gameTime';
+import type { GameEvent, GameState, PeriodTime } from '../types';
+import { computePenaltyBox } from './computePenaltyBox';
+import type { CoincidentalStoppage, GoalInput, PenaltyBox, PenaltyInput, ReleaseInput } from './types';
+
+export interface TimedEvent {
+  event: GameEvent;
+  time: PeriodTime;
+}
+
+/** A goal at 0:00 precedes the penalties at 0:00, which start in full with the next period. */
+function getOrderRank({ event, time }: TimedEvent): number {
+  return event.type === 'penalty' && time.clockMs === 0 ? 1 : 0;
+}
+
+/** The goals and penalties that are not undone, by game time and then by `seq`. */
+export function listGoalsAndPenalties(state: GameState): TimedEvent[] {
+  const latestTime = getLatestTime(state);
+  return state.events
+    .filter((event) => (event.type === 'goal' || event.type === 'penalty') && !event.undone)
+    .map((event) => ({ event, time: clampPeriodTime(event, latestTime) }))
+    .sort(
+      (left, right) => comparePeriodTimes(left.time, right.time) || getOrderRank(left) - getOrderRank(right),
+    );
+}
+
+/** The penalty box at the moment when the clock read `clockRemainingMs`. */
+export const getPenaltyBox = cacheByState((state): PenaltyBox => {
+  const { game } = state;
+  const spans = getPeriodSpans(state);
+  const latestGameTimeMs = convertToGameTimeMs(spans, getLatestTime(state));
+  const penaltiesByEventId = new Map(state.penalties.map((penalty) => [penalty.eventId, penalty]));
+  const entries: (GoalInput | PenaltyInput)[] = [];
+  const releases: ReleaseInput[] = [];
+
+  for (const { event, time } of listGoalsAndPenalties(state)) {
+    const { id: eventId, team, penaltyShot } = event;
+    const position = { gameTimeMs: convertToGameTimeMs(spans, time), period: time.period };
+    const penalty = penaltiesByEventId.get(eventId);
+    if (penalty) entries.push({ kind: 'penalty', ...position, penalty });
+    else if (team) entries.push({ kind: 'goal', ...position, eventId, team, penaltyShot });
+
+    if (penalty && penalty.releasedAtGameTimeMs !== null) {
+      const gameTimeMs = Math.min(penalty.releasedAtGameTimeMs, latestGameTimeMs);
+      releases.push({ kind: 'release', gameTimeMs, penalty });
+    }
+  }
+
+  return computePenaltyBox({
+    format: game,
+    // Within one second, releases come last, so that they never change a goal's strength.
+    timeline: [...entries, ...releases].sort((left, right) => left.gameTimeMs - right.gameTimeMs),
+    gameTimeMs: spans.reduce((total, span) => total + span.playedMs, 0),
+    period: game.status === 'intermission' ? game.currentPeriod + 1 : game.currentPeriod,
+  });
+});
+
+export function findStoppage(state: GameState, eventId: string): CoincidentalStoppage | undefined {
+  return getPenaltyBox(state).stoppages.find(({ eventIds }) => eventIds.includes(eventId));
+}
+
+/** The latest stoppage that has no coincidental choice and still has time to serve. */
+export function findUnansweredStoppage(state: GameState): CoincidentalStoppage | undefined {
+  const { stoppages, penalties } = getPenaltyBox(state);
+  return stoppages
+    .filter(({ choice, eventIds }) => !choice && eventIds.some((id) => penalties.get(id)?.remainingMs))
+    .at(-1);
+}
