@@ -1,0 +1,53 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import { GameManager } from './GameManager';
+import { PhaseCues } from './PhaseCues';
+import { SettingsController } from './SettingsController';
+import { ToastStore } from './ToastStore';
+import type { Services } from './types';
+
+/** Every query of finished games has a key that starts with this value. */
+export const FINISHED_GAMES_QUERY_KEY = 'finishedGames';
+
+/** The device services with the stateful objects that are built on them. */
+export interface AppContainer extends Services {
+  toasts: ToastStore;
+  settings: SettingsController;
+  games: GameManager;
+  queryClient: QueryClient;
+  /** Opens the database and catches up the unfinished game. It can be called again after it rejects. */
+  loadStoredData: () => Promise<void>;
+}
+
+export function createAppContainer(services: Services): AppContainer {
+  const toasts = new ToastStore();
+  const settings = new SettingsController(services.store, toasts);
+  const cues = new PhaseCues({ ...services, settings });
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity } },
+  });
+  const games = new GameManager({
+    ...services,
+    toasts,
+    onControllerCreated: (controller): void => {
+      cues.observeGame(controller);
+    },
+    onFinishedGamesChanged: (): void =>
+      void queryClient.invalidateQueries({ queryKey: [FINISHED_GAMES_QUERY_KEY] }),
+  });
+
+  games.unfinishedGame.subscribe((controller) => {
+    services.keepAwake.setActive(controller !== null);
+  });
+  services.lifecycle.addForegroundListener((isForeground) => {
+    cues.setForeground(isForeground);
+    if (isForeground) games.unfinishedGame.getState()?.advanceClock();
+  });
+
+  const loadStoredData = async (): Promise<void> => {
+    await services.store.open();
+    await settings.loadSettings();
+    await games.loadUnfinishedGame();
+  };
+  return { ...services, toasts, settings, games, queryClient, loadStoredData };
+}
