@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { GamesErrorState } from '@/components/game/GamesErrorState';
+import { LoadingState } from '@/components/LoadingState';
+import { navigateBack } from '@/components/navigation';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useFinishedGames } from '@/hooks/useFinishedGames';
+
+import { HistoryList } from './HistoryList';
+
+const PAGE_SIZE = 30;
+
+export function HistoryScreen(): ReactElement {
+  const { games, query } = useFinishedGames(PAGE_SIZE);
+  const header = <ScreenHeader title="History" onBack={navigateBack} />;
+
+  async function loadNextPage(): Promise<void> {
+    // Fetching a page would cancel a refresh that is in progress, so that refresh finishes first.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    if (query.hasNextPage && !query.isError) await query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function retryLoad(): void {
+    void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+  }
+
+  function renderStatus(): ReactElement | null {
+    if (query.isError) return <GamesErrorState onRetry={retryLoad} />;
+    if (query.isPending || query.hasNextPage) return <LoadingState label="Loading games" />;
+    if (games.length > 0) return null;
+    return (
+      <EmptyState
+        icon="sticks"
+        title="No games yet"
+        message="Every game you finish is saved here, ready to share."
+        action={{ label: 'New game', icon: 'add', onPress: () => router.navigate('/setup') }}
+      />
+    );
+  }
+
+  if (games.length === 0) {
+    return (
+      <Screen isScrollable header={header}>
+        {renderStatus()}
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} contentStyle={styles.listContent}>
+      <HistoryList games={games} footer={renderStatus()} onEndReached={() => void loadNextPage()} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listContent: { paddingHorizontal: 0 },
+});
