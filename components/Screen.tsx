@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
 
 import { Gradient } from '@/components/Gradient';
 import { ScreenFooter } from '@/components/ScreenFooter';
@@ -27,6 +27,17 @@ interface ScreenProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
+type ScreenPadding = Record<'paddingTop' | 'paddingBottom' | 'paddingLeft' | 'paddingRight', number>;
+
+export function getScreenPadding(insets: EdgeInsets): ScreenPadding {
+  return {
+    paddingTop: Math.max(insets.top, spacing.sm),
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+}
+
 export function Screen({
   children,
   header,
@@ -35,13 +46,7 @@ export function Screen({
   isFullWidth = false,
   contentStyle,
 }: ScreenProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const safeAreaPadding = {
-    paddingTop: Math.max(insets.top, spacing.sm),
-    paddingBottom: Math.max(insets.bottom, spacing.md),
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-  };
+  const safeAreaPadding = getScreenPadding(useSafeAreaInsets());
 
   return (
     <View style={[styles.screen, safeAreaPadding]}>

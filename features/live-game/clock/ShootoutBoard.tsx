@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { ShootoutMarks } from '@/components/game/ShootoutMarks';
+import { useGameState } from '@/contexts/GameContext';
+import { getShootout, SHOOTOUT_ROUND_COUNT } from '@/domain/shootout';
+import { getTeamCode, getTeamName, TEAMS } from '@/domain/teams';
+import { colors } from '@/styles/colors';
+import { radii, spacing } from '@/styles/layout';
+
+/** The most rounds that fit in one row on the narrowest phone. Earlier rounds scroll out of view. */
+const VISIBLE_ROUND_COUNT = 5;
+
+/** Takes the clock's position during a shootout. */
+export function ShootoutBoard(): ReactElement {
+  const state = useGameState();
+  const { attempts, goals, nextTeam, round } = getShootout(state);
+  const hiddenRoundCount = Math.max(0, round - VISIBLE_ROUND_COUNT);
+  const isSuddenDeath = round > SHOOTOUT_ROUND_COUNT;
+
+  return (
+    <View style={[styles.board, { borderColor: colors[nextTeam ?? 'stopped'] }]}>
+      <View style={styles.heading}>
+        <AppText
+          role="heading"
+          variant="numberSmall"
+          color={nextTeam ?? 'stopped'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={styles.turn}
+        >
+          {nextTeam ? `${getTeamName(state.game, nextTeam)} to shoot` : 'Either team starts'}
+        </AppText>
+        <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1}>
+          {isSuddenDeath ? `Sudden death · ${round}` : `Round ${round} of ${SHOOTOUT_ROUND_COUNT}`}
+        </AppText>
+      </View>
+      {TEAMS.map((team) => (
+        <View key={team} style={styles.row}>
+          <AppText
+            variant="numberSmall"
+            color={team}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1}
+            style={styles.code}
+          >
+            {getTeamCode(state.game, team)}
+          </AppText>
+          <ShootoutMarks
+            team={team}
+            attempts={attempts[team].slice(hiddenRoundCount)}
+            minimumCount={Math.max(SHOOTOUT_ROUND_COUNT, round - hiddenRoundCount)}
+          />
+          <AppText variant="number" align="right" maxFontSizeMultiplier={1} style={styles.goals}>
+            {goals[team]}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: {
+    flex: 1,
+    justifyContent: 'space-evenly',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card + spacing.xs,
+    borderWidth: 1.5,
+    backgroundColor: colors.surfaceSunken,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  turn: { flex: 1, fontSize: 22 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  code: { width: 56 },
+  goals: { flexGrow: 1 },
+});

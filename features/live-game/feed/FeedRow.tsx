@@ -1,0 +1,85 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { StrengthBadge } from '@/components/game/StrengthBadge';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { colors, teamColors } from '@/styles/colors';
+import { radii, sizes, spacing } from '@/styles/layout';
+
+import { useSetOverlay } from '../overlays/LiveOverlayContext';
+import type { FeedRowContent } from './describeFeedItem';
+
+export const FEED_ROW_HEIGHT = sizes.touchTarget;
+const MAX_FONT_SCALE = 1.25;
+
+export const FeedRow = memo(function FeedRow(content: FeedRowContent): ReactElement {
+  const { icon, title, detail, timeLabel, team, strength, isUndone, editableEventId } = content;
+  const setOverlay = useSetOverlay();
+  const label = [title, detail, timeLabel, isUndone && 'undone'].filter(Boolean).join(', ');
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+
+  const cells = (
+    <>
+      <View style={[styles.icon, { backgroundColor: team ? teamColors[team].tint : colors.surfaceRaised }]}>
+        <Icon name={icon} size={16} color={team ?? 'textSecondary'} />
+      </View>
+      <View style={styles.text}>
+        <AppText
+          {...textProps}
+          variant="bodyStrong"
+          color={isUndone ? 'textSecondary' : 'text'}
+          style={[styles.title, isUndone && styles.undone]}
+        >
+          {title}
+        </AppText>
+        <AppText
+          {...textProps}
+          variant="caption"
+          color="textSecondary"
+          style={[styles.detail, isUndone && styles.undone]}
+        >
+          {detail}
+        </AppText>
+      </View>
+      {isUndone ? <Badge label="Undone" /> : <StrengthBadge strength={strength} />}
+      <AppText {...textProps} variant="caption" color="textSecondary">
+        {timeLabel}
+      </AppText>
+    </>
+  );
+
+  return editableEventId ? (
+    <Touchable
+      aria-label={label}
+      onPress={() => setOverlay({ kind: 'event_editor', eventId: editableEventId })}
+      style={styles.row}
+    >
+      {cells}
+    </Touchable>
+  ) : (
+    <View accessible aria-label={label} style={styles.row}>
+      {cells}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    height: FEED_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  icon: { width: 28, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  text: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  // The title gives way first, down to a stem, because the detail holds the player's number.
+  title: { flexShrink: 1000, minWidth: 32 },
+  detail: { flexShrink: 1 },
+  undone: { textDecorationLine: 'line-through' },
+});

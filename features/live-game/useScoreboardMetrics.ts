@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getScreenPadding } from '@/components/Screen';
+import { sizes, spacing } from '@/styles/layout';
+
+/** Sizes depend on the window alone, so no change in the game moves the clock or a team button. */
+export interface ScoreboardMetrics {
+  isLandscape: boolean;
+  /** 1 on phones, and up to `MAXIMUM_SCALE` on tablets. */
+  scale: number;
+  clockHeight: number;
+  clockFontSize: number;
+  adjustButtonWidth: number;
+  panelWidth: number;
+  scoreFontSize: number;
+  goalButtonHeight: number;
+}
+
+const MAXIMUM_SCALE = 1.5;
+/** The content area of a 390×844 phone, for which the sizes below are chosen. */
+const REFERENCE_AREA = { portrait: { width: 358, height: 763 }, landscape: { width: 718, height: 361 } };
+/** The width of `00:00` in em, with its margins. */
+const CLOCK_WIDTH_EM = 2.45;
+
+function clampNumber(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+function computeMetrics(width: number, height: number, isLandscape: boolean): ScoreboardMetrics {
+  const reference = REFERENCE_AREA[isLandscape ? 'landscape' : 'portrait'];
+  const heightRatio = Math.min(height / reference.height, MAXIMUM_SCALE);
+  const scale = Math.max(1, Math.min(width / reference.width, heightRatio));
+  const adjustButtonWidth = 52 * scale;
+  const panelWidth = isLandscape ? Math.max(width * 0.275, 164) : (width - spacing.sm) / 2;
+  const clockWidth = width - 2 * (spacing.sm + (isLandscape ? panelWidth : adjustButtonWidth));
+  // A short portrait screen shrinks the clock and the score faster than its height, to keep the feed.
+  const compression = isLandscape ? 1 : Math.min(heightRatio, 1);
+  const clockHeight = Math.round((isLandscape ? 184 : 150) * heightRatio * Math.sqrt(compression));
+  const captionHeight = (isLandscape ? 60 : 30) * scale;
+
+  return {
+    isLandscape,
+    scale,
+    clockHeight,
+    clockFontSize: Math.floor(Math.min(clockWidth / CLOCK_WIDTH_EM, clockHeight - captionHeight)),
+    adjustButtonWidth,
+    panelWidth,
+    scoreFontSize: Math.floor(Math.min(72 * heightRatio * compression, panelWidth * 0.41)),
+    goalButtonHeight: clampNumber(54 * heightRatio, sizes.largeTouchTarget, 54 * scale),
+  };
+}
+
+export function useScoreboardMetrics(): ScoreboardMetrics {
+  const windowSize = useWindowDimensions();
+  const padding = getScreenPadding(useSafeAreaInsets());
+  const width = windowSize.width - padding.paddingLeft - padding.paddingRight - 2 * spacing.screenEdge;
+  const height = windowSize.height - padding.paddingTop - padding.paddingBottom;
+  const isLandscape = windowSize.width > windowSize.height;
+  return useMemo(() => computeMetrics(width, height, isLandscape), [width, height, isLandscape]);
+}
