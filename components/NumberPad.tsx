@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -7,77 +7,73 @@ import { Touchable } from '@/components/Touchable';
 import { colors } from '@/styles/colors';
 import { radii, sizes } from '@/styles/layout';
 
+/** The gap between keys, and between the controls that align with them. */
+export const KEY_GAP = 6;
+
 const DIGIT_ROWS = {
   wide: [
-    [1, 2, 3, 4, 5],
-    [6, 7, 8, 9, 0],
+    ['1', '2', '3', '4', '5'],
+    ['6', '7', '8', '9', '0'],
   ],
   compact: [
-    [1, 2, 3],
-    [4, 5, 6],
-    [7, 8, 9],
+    ['1', '2', '3'],
+    ['4', '5', '6'],
+    ['7', '8', '9'],
   ],
 };
 
+const KEY_NAMES: Record<string, string> = { backspace: 'Backspace', '.': 'Decimal point' };
+
 interface NumberPadProps {
-  onDigit: (digit: number) => void;
-  onBackspace: () => void;
-  /** Adds the "." key. */
-  onDecimalPoint?: () => void;
+  /** Receives a digit, `.` or `backspace`. With a stable function, a key press does not re-render the pad. */
+  onKey: (key: string) => void;
+  hasDecimalPoint?: boolean;
   /** `wide` is 6 keys by 2 and needs 294 pt. `compact` is 4 keys by 3 and needs 194 pt. */
   layout?: keyof typeof DIGIT_ROWS;
-  style?: StyleProp<ViewStyle>;
 }
 
-interface PadKeyProps {
-  label: string;
-  onPress: () => void;
-  children?: ReactElement;
-}
-
-function PadKey({ label, onPress, children }: PadKeyProps): ReactElement {
-  return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.key} pressedStyle={styles.pressedKey}>
-      {children ?? <AppText variant="number">{label}</AppText>}
-    </Touchable>
-  );
-}
-
-export function NumberPad({
-  onDigit,
-  onBackspace,
-  onDecimalPoint,
+export const NumberPad = memo(function NumberPad({
+  onKey,
+  hasDecimalPoint = false,
   layout = 'wide',
-  style,
 }: NumberPadProps): ReactElement {
   const isCompact = layout === 'compact';
+
+  function renderKey(key: string): ReactElement {
+    return (
+      <Touchable
+        key={key}
+        aria-label={KEY_NAMES[key] ?? key}
+        onPress={() => onKey(key)}
+        style={styles.key}
+        pressedStyle={styles.pressedKey}
+      >
+        {key === 'backspace' ? (
+          <Icon name="backspace-outline" size={24} />
+        ) : (
+          <AppText variant="number">{key}</AppText>
+        )}
+      </Touchable>
+    );
+  }
+
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <View style={[styles.column, { flex: isCompact ? 3.2 : 5.4 }]}>
         {DIGIT_ROWS[layout].map((digits) => (
           <View key={digits[0]} style={styles.row}>
-            {digits.map((digit) => (
-              <PadKey key={digit} label={String(digit)} onPress={() => onDigit(digit)} />
-            ))}
+            {digits.map(renderKey)}
           </View>
         ))}
       </View>
       <View style={styles.column}>
-        <PadKey label="Backspace" onPress={onBackspace}>
-          <Icon name="backspace-outline" size={24} />
-        </PadKey>
-        {onDecimalPoint && (
-          <PadKey label="Decimal point" onPress={onDecimalPoint}>
-            <AppText variant="number">.</AppText>
-          </PadKey>
-        )}
-        {isCompact && <PadKey label="0" onPress={() => onDigit(0)} />}
+        {renderKey('backspace')}
+        {hasDecimalPoint && renderKey('.')}
+        {isCompact && renderKey('0')}
       </View>
     </View>
   );
-}
-
-const KEY_GAP = 6;
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: KEY_GAP },

@@ -9,9 +9,12 @@ import { SheetFrame } from '@/components/SheetFrame';
 import type { Team } from '@/domain/types';
 import { spacing } from '@/styles/layout';
 
-interface SheetProps {
-  /** The parent must unmount the sheet in response. */
+export interface SheetProps {
+  /** The parent must unmount the sheet in response, unless `isCloseGuarded` is true. */
   onClose: () => void;
+  /** When true, the backdrop and a drag call `onClose` and leave the sheet open. */
+  isCloseGuarded?: boolean;
+  hasCloseButton?: boolean;
   title: string;
   /** A team name that precedes `title` in the team's colour. */
   titlePrefix?: { text: string; team: Team };
@@ -21,6 +24,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** When false the body only shrinks, and `children` scroll their own part in `SheetScrollView`. */
   isScrollable?: boolean;
+  /** Keeps the sheet above the system keyboard. */
+  hasTextInput?: boolean;
   children: ReactNode;
 }
 
@@ -30,18 +35,26 @@ export const SheetScrollView = ScrollView;
 /** A bottom sheet that is open while mounted. */
 export function Sheet({
   onClose,
+  isCloseGuarded = false,
+  hasCloseButton = true,
   title,
   titlePrefix,
   subtitle,
   headerRight,
   footer,
   isScrollable = true,
+  hasTextInput = false,
   children,
 }: SheetProps): ReactElement {
   const fullTitle = titlePrefix ? `${titlePrefix.text} ${title}` : title;
   return (
     <Overlay onDismiss={onClose}>
-      <SheetFrame accessibilityLabel={fullTitle} onClose={onClose}>
+      <SheetFrame
+        accessibilityLabel={fullTitle}
+        onClose={onClose}
+        hasTextInput={hasTextInput}
+        isCloseGuarded={isCloseGuarded}
+      >
         <View style={styles.header}>
           <View style={styles.titles}>
             <AppText role="heading" variant="heading" numberOfLines={2}>
@@ -59,7 +72,7 @@ export function Sheet({
             )}
           </View>
           {headerRight}
-          <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+          {hasCloseButton && <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />}
         </View>
         {isScrollable ? (
           <SheetScrollView

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { colors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
 
@@ -14,11 +15,18 @@ const BACKDROP_PROPS = { accessible: false, 'aria-hidden': true, tabIndex: -1 } 
 interface SheetFrameProps {
   accessibilityLabel: string;
   onClose: () => void;
+  hasTextInput: boolean;
+  isCloseGuarded: boolean;
   children: ReactNode;
 }
 
 /** Adapts the imperative `ActionSheet` to a component that opens on mount. */
-export function SheetFrame({ accessibilityLabel, onClose, children }: SheetFrameProps): ReactElement {
+export function SheetFrame({
+  accessibilityLabel,
+  onClose,
+  isCloseGuarded,
+  children,
+}: SheetFrameProps): ReactElement {
   const sheetRef = useRef<ActionSheetRef>(null);
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
@@ -35,9 +43,15 @@ export function SheetFrame({ accessibilityLabel, onClose, children }: SheetFrame
   }
 
   // ActionSheet calls this after its close animation, even if another sheet has replaced it.
-  function handleClose(): void {
+  // Its drag gesture keeps the callbacks of the first render, so both must be stable.
+  const handleClose = useStableCallback(() => {
     if (sheetRef.current !== null) onClose();
-  }
+  });
+
+  const handleCloseRequest = useStableCallback(() => {
+    if (isCloseGuarded) onClose();
+    return !isCloseGuarded;
+  });
 
   return (
     <View collapsable={false} onLayout={handleLayout} style={styles.frame}>
@@ -46,7 +60,7 @@ export function SheetFrame({ accessibilityLabel, onClose, children }: SheetFrame
         isModal={false}
         gestureEnabled
         closeOnPressBack={false}
-        keyboardHandlerEnabled={false}
+        keyboardHandlerEnabled={hasTextInput}
         disableElevation
         overdrawEnabled={false}
         useBottomSafeAreaPadding={false}
@@ -57,6 +71,7 @@ export function SheetFrame({ accessibilityLabel, onClose, children }: SheetFrame
         closeAnimationConfig={CLOSE_ANIMATION}
         containerStyle={{ ...styles.container, width }}
         indicatorStyle={styles.indicator}
+        onRequestClose={handleCloseRequest}
         onClose={handleClose}
       >
         <View

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+
+import { useGameState } from '@/contexts/GameContext';
+import { findPlayEvent, type PlayEvent } from '@/domain/events';
+import { getTeamName } from '@/domain/teams';
+import { describeEventStatus } from '@/domain/text/describeEntries';
+
+import { CoincidentalField } from './event-form/CoincidentalField';
+import { createEditAction } from './event-form/draftActions';
+import { EventActions } from './event-form/EventActions';
+import { createEventDraft } from './event-form/eventDraft';
+import { EventFields } from './event-form/EventFields';
+import { EventFormSheet } from './event-form/EventFormSheet';
+import { PlayerPenaltyTabs } from './event-form/PlayerPenaltyTabs';
+import { useEventForm } from './event-form/useEventForm';
+import { useCloseWhen } from './parts/useCloseWhen';
+
+interface EventEditorSheetProps {
+  eventId: string;
+  onClose: () => void;
+}
+
+/** Edits, releases, undoes or restores a goal, shot or penalty. */
+export function EventEditorSheet({ eventId, onClose }: EventEditorSheetProps): ReactElement | null {
+  const [selectedId, setSelectedId] = useState(eventId);
+  const event = findPlayEvent(useGameState(), selectedId);
+  useCloseWhen(!event, onClose);
+  return event ? (
+    <EventEditor key={event.id} event={event} onSwitch={setSelectedId} onClose={onClose} />
+  ) : null;
+}
+
+interface EventEditorProps {
+  event: PlayEvent;
+  onSwitch: (eventId: string) => void;
+  onClose: () => void;
+}
+
+function EventEditor({ event, onSwitch, onClose }: EventEditorProps): ReactElement {
+  const state = useGameState();
+  const form = useEventForm(() => createEventDraft(state, event));
+  const { initialDraft, draft, isChanged } = form;
+
+  function closeIfUnchanged(): void {
+    if (!isChanged) onClose();
+  }
+
+  return (
+    <EventFormSheet
+      form={form}
+      title={event.type}
+      titlePrefix={{ text: getTeamName(state.game, draft.team), team: draft.team }}
+      subtitle={describeEventStatus(state, event)}
+      createAction={(time) => (isChanged ? createEditAction(event.id, initialDraft, draft, time) : null)}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <PlayerPenaltyTabs event={event} onSelect={(otherId) => form.requestExit(() => onSwitch(otherId))} />
+      <EventFields form={form} />
+      <CoincidentalField
+        eventId={event.id}
+        value={draft.coincidentalChoice}
+        onChange={(coincidentalChoice) => form.updateDraft({ coincidentalChoice })}
+      />
+      <EventActions event={event} onSubmitted={closeIfUnchanged} />
+    </EventFormSheet>
+  );
+}

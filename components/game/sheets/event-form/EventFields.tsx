@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { useGameSelector } from '@/contexts/GameContext';
+import { getTeamCode, getTeamName, TEAMS } from '@/domain/teams';
+import { formatPeriod } from '@/domain/text/format';
+import { spacing } from '@/styles/layout';
+
+import { GoalFields } from '../parts/GoalFields';
+import { isClockActive } from './eventDraft';
+import { PenaltyFields } from './PenaltyFields';
+import { TimeField } from './TimeField';
+import type { EventForm } from './useEventForm';
+
+/** The fields that the editor and Add missed event share. */
+export function EventFields({ form: { draft, updateDraft } }: { form: EventForm }): ReactElement {
+  const game = useGameSelector(({ state }) => state.game);
+  const teamOptions = TEAMS.map((team) => ({
+    value: team,
+    label: getTeamCode(game, team),
+    accessibilityLabel: getTeamName(game, team),
+  }));
+  const periodOptions = Array.from({ length: game.currentPeriod }, (_, index) => ({
+    value: index + 1,
+    label: formatPeriod(index + 1),
+  }));
+  const detailProps = { team: draft.team, isActive: !isClockActive(draft) };
+
+  return (
+    <>
+      <View style={styles.row}>
+        <SegmentedControl
+          accessibilityLabel="Team"
+          options={teamOptions}
+          value={draft.team}
+          onChange={(team) => updateDraft({ team })}
+          style={styles.control}
+        />
+        {periodOptions.length > 1 && (
+          <SegmentedControl
+            accessibilityLabel="Period"
+            options={periodOptions}
+            value={draft.period}
+            onChange={(period) => updateDraft({ period })}
+            style={styles.control}
+          />
+        )}
+      </View>
+      <TimeField
+        game={game}
+        draft={draft}
+        onChange={(clock) => updateDraft({ clock, isClockSelected: true })}
+      />
+      {draft.type === 'goal' && (
+        <GoalFields
+          {...detailProps}
+          draft={draft.goal}
+          onChange={(goal) => updateDraft({ goal, isClockSelected: false })}
+        />
+      )}
+      {draft.type === 'penalty' && (
+        <PenaltyFields
+          {...detailProps}
+          format={game}
+          draft={draft.penalty}
+          onChange={(penalty) => updateDraft({ penalty, isClockSelected: false })}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  control: { flexGrow: 1, minWidth: 0, flexWrap: 'wrap' },
+});

@@ -1,0 +1,109 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ConfirmActionDialog } from '@/components/game/ConfirmActionDialog';
+import { SmallClockButton } from '@/components/game/SmallClockButton';
+import { useGameController, useGameSelector } from '@/contexts/GameContext';
+import { getPeriodLengthMs } from '@/domain/clock';
+import type { GameAction } from '@/domain/commands/types';
+import { previewAction } from '@/domain/previewAction';
+import { findClockInputError, parseClockInput } from '@/domain/text/clockInput';
+import type { PeriodTime } from '@/domain/types';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { usePlayHaptic } from '@/hooks/usePlayHaptic';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
+
+import { PadSheet, type SheetTitleProps } from '../parts/PadSheet';
+import { ActionMessage, SheetMessage } from '../parts/SheetMessage';
+import type { EventForm } from './useEventForm';
+
+interface EventFormSheetProps extends SheetTitleProps {
+  form: EventForm;
+  /** Returns null when there is nothing to save. */
+  createAction: (time: PeriodTime) => GameAction | null;
+  submitLabel: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Previews, confirms and saves a draft, and asks before discarding one. */
+export function EventFormSheet({
+  form,
+  createAction,
+  onClose,
+  ...sheetProps
+}: EventFormSheetProps): ReactElement {
+  const { period, clock } = form.draft;
+  const controller = useGameController();
+  const periodLengthMs = useGameSelector(({ state }) => getPeriodLengthMs(state.game, period));
+  const submitAction = useSubmitAction();
+  const playHaptic = usePlayHaptic();
+  const lineCount = useIsLandscape() ? 5 : 3;
+  const [pendingAction, setPendingAction] = useState<GameAction | null>(null);
+
+  const clockMs = parseClockInput(clock);
+  const action = clockMs === null ? null : createAction({ period, clockMs });
+
+  function refuseDraft(): void {
+    playHaptic('warning');
+    form.updateDraft({ clock: { ...clock, isAppending: false } });
+  }
+
+  function submitPreviewedAction(draftAction: GameAction): void {
+    const { state, nowMs } = controller.snapshots.getState();
+    const { rejection, outcomeChange } = previewAction(state, draftAction, nowMs);
+    if (rejection) refuseDraft();
+    else if (outcomeChange) setPendingAction(draftAction);
+    else if (!submitAction(draftAction).rejection) onClose();
+  }
+
+  function saveDraft(): void {
+    if (clockMs === null) refuseDraft();
+    else if (action) submitPreviewedAction(action);
+    else onClose();
+  }
+
+  function renderMessage(): ReactElement {
+    if (action)
+      return (
+        <ActionMessage action={action} fallback="Nothing else in the game changes." lineCount={lineCount} />
+      );
+    const error = findClockInputError(clock, { minimumMs: 0, maximumMs: periodLengthMs });
+    const tone = error && !clock.isAppending ? 'error' : 'info';
+    return (
+      <SheetMessage text={error ?? 'Tap a box, then type on the pad.'} tone={tone} lineCount={lineCount} />
+    );
+  }
+
+  return (
+    <>
+      <PadSheet
+        {...sheetProps}
+        message={renderMessage()}
+        onKey={form.pressKey}
+        onSubmit={saveDraft}
+        isCloseGuarded={form.isChanged}
+        onClose={() => form.requestExit(onClose)}
+      />
+      {pendingAction && (
+        <ConfirmActionDialog
+          title="Change the outcome?"
+          confirmLabel={sheetProps.submitLabel}
+          action={pendingAction}
+          onCancel={() => setPendingAction(null)}
+          onSubmitted={onClose}
+        />
+      )}
+      {form.pendingExit && (
+        <ConfirmDialog
+          title="Discard changes?"
+          message="What you entered here isn't saved yet."
+          actions={[{ label: 'Discard', tone: 'danger', onPress: form.pendingExit.leave }]}
+          cancelLabel="Keep editing"
+          accessory={<SmallClockButton />}
+          onCancel={form.cancelExit}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { SmallClockButton } from '@/components/game/SmallClockButton';
+import { NumberPad } from '@/components/NumberPad';
+import { Sheet, SheetScrollView, type SheetProps } from '@/components/Sheet';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { spacing } from '@/styles/layout';
+
+export type SheetTitleProps = Pick<SheetProps, 'title' | 'titlePrefix' | 'subtitle'>;
+
+interface PadSheetProps extends SheetTitleProps, Pick<SheetProps, 'onClose' | 'isCloseGuarded'> {
+  /** The fields. They scroll; `message`, the pad and the buttons stay in view. */
+  children: ReactNode;
+  message: ReactNode;
+  onKey: (key: string) => void;
+  hasDecimalPoint?: boolean;
+  submitLabel: string;
+  onSubmit: () => void;
+  cancelLabel?: string;
+  /** Defaults to `onClose`. */
+  onCancel?: () => void;
+}
+
+/** A sheet whose fields are typed on a number pad: below them in portrait, beside them in landscape. */
+export function PadSheet({
+  children,
+  message,
+  onKey,
+  hasDecimalPoint,
+  submitLabel,
+  onSubmit,
+  cancelLabel = 'Cancel',
+  onCancel,
+  ...sheetProps
+}: PadSheetProps): ReactElement {
+  const isLandscape = useIsLandscape();
+  const handleKey = useStableCallback(onKey);
+
+  return (
+    <Sheet {...sheetProps} isScrollable={false} hasCloseButton={false} headerRight={<SmallClockButton />}>
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <SheetScrollView
+          indicatorStyle="white"
+          alwaysBounceVertical={false}
+          style={isLandscape ? styles.flexible : styles.fields}
+          contentContainerStyle={[styles.column, styles.fieldsContent]}
+        >
+          {children}
+        </SheetScrollView>
+        <View style={[styles.column, isLandscape && styles.landscapeControls]}>
+          {message}
+          <NumberPad onKey={handleKey} hasDecimalPoint={hasDecimalPoint} />
+          <View style={styles.buttons}>
+            <Button
+              label={cancelLabel}
+              tone="secondary"
+              onPress={onCancel ?? sheetProps.onClose}
+              style={styles.flexible}
+            />
+            <Button label={submitLabel} onPress={onSubmit} style={styles.flexible} />
+          </View>
+        </View>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexShrink: 1, gap: spacing.sm },
+  landscapeBody: { flexDirection: 'row', gap: spacing.lg },
+  fields: { flexGrow: 0, flexShrink: 1 },
+  fieldsContent: { flexGrow: 1 },
+  column: { gap: spacing.sm },
+  landscapeControls: { width: '46%', justifyContent: 'flex-end' },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  flexible: { flex: 1 },
+});

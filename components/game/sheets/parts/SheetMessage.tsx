@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { FieldError } from '@/components/FieldError';
+import { SheetScrollView } from '@/components/Sheet';
+import type { GameAction } from '@/domain/commands/types';
+import { useActionPreview } from '@/hooks/useActionPreview';
+import { MAX_FONT_SCALES } from '@/styles/typography';
+
+const LINE_HEIGHT = 18;
+
+interface SheetMessageProps {
+  text: string;
+  tone?: 'info' | 'warning' | 'error';
+  /** The fixed height, so that the sheet does not resize while typing. Longer text scrolls. */
+  lineCount: number;
+}
+
+export function SheetMessage({ text, tone = 'info', lineCount }: SheetMessageProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.caption);
+  return (
+    <View style={{ height: lineCount * LINE_HEIGHT * fontScale }}>
+      <SheetScrollView
+        indicatorStyle="white"
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {tone === 'error' ? (
+          <FieldError message={text} />
+        ) : (
+          <AppText variant="caption" color={tone === 'warning' ? 'stopped' : 'textSecondary'} align="center">
+            {text}
+          </AppText>
+        )}
+      </SheetScrollView>
+    </View>
+  );
+}
+
+interface ActionMessageProps {
+  action: GameAction;
+  /** Precedes the effects. */
+  summary?: string;
+  /** Shown when the action has no effect to describe. */
+  fallback?: string;
+  lineCount: number;
+}
+
+/** What `action` would do, or why it would be refused. A running clock re-renders only this component. */
+export function ActionMessage({
+  action,
+  summary,
+  fallback = '',
+  lineCount,
+}: ActionMessageProps): ReactElement {
+  const { rejection, outcomeChange, effects } = useActionPreview(action);
+  if (rejection) return <SheetMessage text={rejection} tone="error" lineCount={lineCount} />;
+  const text = [summary, outcomeChange, ...effects].filter(Boolean).join(' ');
+  return (
+    <SheetMessage text={text || fallback} tone={outcomeChange ? 'warning' : 'info'} lineCount={lineCount} />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});
