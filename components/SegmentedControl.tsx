@@ -11,12 +11,14 @@ export interface SegmentOption<Value> {
   label: string;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
+  disabled?: boolean;
 }
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: readonly SegmentOption<Value>[];
-  value: Value;
+  /** null selects no segment. */
+  value: Value | null;
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -38,6 +40,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
+            disabled={option.disabled}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >

@@ -1,63 +1,67 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import type { NumberRange } from '@/domain/setup/settings';
 import { colors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
 import { MAX_FONT_SCALES, typography } from '@/styles/typography';
+
+const MAX_TEXT_LENGTH = 5;
+
+export interface StepperNotation {
+  formatValue: (value: number) => string;
+  /** Returns NaN for text that is not a value. */
+  parseText: (text: string) => number;
+  unit?: string;
+}
 
 interface StepperProps {
   /** Names the input, and the buttons as "Decrease <label>" and "Increase <label>". */
   accessibilityLabel: string;
   value: number;
-  /** `min` and `max` limit the buttons only. */
-  min: number;
-  max: number;
-  step?: number;
-  unit?: string;
-  /** Receives typed values unclamped, and NaN for text that is not a number. */
-  onChange: (value: number) => void;
-  onBlur?: () => void;
-  hasError?: boolean;
-  ref?: Ref<TextInput>;
-}
-
-function parseNumber(text: string): number {
-  return /^\d+([.,]\d*)?$/.test(text.trim()) ? Number(text.replace(',', '.')) : NaN;
+  /** Limits the buttons only. A typed value reaches `onChange` unclamped. */
+  range: NumberRange;
+  notation: StepperNotation;
+  /** `valueBeforeEdit` is the value before the button press, or before the first of the keystrokes. */
+  onChange: (value: number, valueBeforeEdit: number) => void;
+  hasError: boolean;
 }
 
 export function Stepper({
   accessibilityLabel,
   value,
-  min,
-  max,
-  step = 1,
-  unit,
+  range: { min, max, step },
+  notation: { formatValue, parseText, unit },
   onChange,
-  onBlur,
-  hasError = false,
-  ref,
+  hasError,
 }: StepperProps): ReactElement {
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const [edit, setEdit] = useState<{ text: string; valueBeforeEdit: number } | null>(null);
   const [previousValue, setPreviousValue] = useState(value);
-  const displayedValue = typedText === null ? value : parseNumber(typedText);
+  const [isFocused, setIsFocused] = useState(false);
 
   // The typed text stays until the caller sets a `value` that differs from it.
   if (!Object.is(value, previousValue)) {
     setPreviousValue(value);
-    if (!Object.is(value, displayedValue)) setTypedText(null);
+    if (edit && !Object.is(value, parseText(edit.text))) setEdit(null);
   }
 
   function handleChangeText(text: string): void {
-    setTypedText(text);
-    onChange(parseNumber(text));
+    const valueBeforeEdit = edit?.valueBeforeEdit ?? value;
+    setEdit({ text, valueBeforeEdit });
+    onChange(parseText(text), valueBeforeEdit);
+  }
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    if (!hasError) setEdit(null);
   }
 
   function stepValue(direction: 1 | -1): void {
-    const nextValue = (Math.round(displayedValue / step) + direction) * step;
-    setTypedText(null);
-    onChange(Number.isNaN(nextValue) ? min : Math.min(max, Math.max(min, nextValue)));
+    const stepCount = direction > 0 ? Math.floor(value / step) + 1 : Math.ceil(value / step) - 1;
+    setEdit(null);
+    onChange(Number.isNaN(value) ? min : Math.min(max, Math.max(min, stepCount * step)), value);
   }
 
   return (
@@ -65,20 +69,22 @@ export function Stepper({
       <IconButton
         icon="remove"
         accessibilityLabel={`Decrease ${accessibilityLabel}`}
-        disabled={displayedValue <= min}
+        disabled={value <= min}
         onPress={() => stepValue(-1)}
         style={styles.button}
       />
-      <View style={[styles.field, hasError && styles.invalidField]}>
+      <View style={[styles.field, isFocused && styles.focusedField, hasError && styles.invalidField]}>
         <TextInput
-          ref={ref}
           aria-label={accessibilityLabel}
-          value={typedText ?? (Number.isNaN(value) ? '' : String(value))}
+          value={edit?.text ?? (Number.isNaN(value) ? '' : formatValue(value))}
           onChangeText={handleChangeText}
-          onBlur={onBlur}
-          inputMode={Number.isInteger(step) ? 'numeric' : 'decimal'}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          maxLength={MAX_TEXT_LENGTH}
+          inputMode="numeric"
           returnKeyType="done"
           keyboardAppearance="dark"
+          disableFullscreenUI
           selectTextOnFocus
           selectionColor={colors.link}
           maxFontSizeMultiplier={MAX_FONT_SCALES.number}
@@ -93,7 +99,7 @@ export function Stepper({
       <IconButton
         icon="add"
         accessibilityLabel={`Increase ${accessibilityLabel}`}
-        disabled={displayedValue >= max}
+        disabled={value >= max}
         onPress={() => stepValue(1)}
         style={styles.button}
       />
@@ -107,8 +113,17 @@ const styles = StyleSheet.create({
   stepper: { width: sizes.rowControlWidth, flexDirection: 'row', gap: 2 },
   button: { borderRadius: radii.control, borderWidth: 0, backgroundColor: colors.surfaceRaised },
   field: { flex: 1, borderRadius: radii.small, borderWidth: 1, borderColor: 'transparent' },
+  focusedField: { borderColor: colors.link },
   invalidField: { borderColor: colors.danger },
-  input: { flex: 1, width: '100%', padding: 0, color: colors.text, textAlign: 'center' },
+  input: {
+    flex: 1,
+    width: '100%',
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.text,
+    textAlign: 'center',
+  },
   inputWithUnit: { paddingRight: UNIT_WIDTH + spacing.xs, textAlign: 'right' },
   unit: { position: 'absolute', right: 0, bottom: 8, width: UNIT_WIDTH, pointerEvents: 'none' },
 });

@@ -9,7 +9,6 @@ import {
 } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { FieldError } from '@/components/FieldError';
 import { colors, type ColorName } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 import { MAX_FONT_SCALES, typography } from '@/styles/typography';
@@ -18,8 +17,7 @@ interface TextFieldProps extends TextInputProps {
   label: string;
   labelColor?: ColorName;
   focusColor?: ColorName;
-  error?: string;
-  /** Marks the field invalid when the caller shows the message elsewhere. */
+  /** The caller shows the message. */
   hasError?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
@@ -29,8 +27,7 @@ export function TextField({
   label,
   labelColor = 'textSecondary',
   focusColor = 'link',
-  error,
-  hasError = error !== undefined,
+  hasError = false,
   accessibilityLabel = label,
   containerStyle,
   style,
@@ -47,6 +44,7 @@ export function TextField({
       <TextInput
         aria-label={accessibilityLabel}
         keyboardAppearance="dark"
+        disableFullscreenUI
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors[focusColor]}
         maxFontSizeMultiplier={MAX_FONT_SCALES.bodyStrong}
@@ -67,7 +65,6 @@ export function TextField({
           style,
         ]}
       />
-      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

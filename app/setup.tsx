@@ -1,0 +1,1 @@
+export { GameSetupScreen as default } from '@/features/game-setup/GameSetupScreen';

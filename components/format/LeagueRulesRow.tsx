@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { describeLeagueRules } from '@/domain/setup/describeRules';
+import { findPreset } from '@/domain/setup/presets';
+import type { FormatValues } from '@/domain/setup/settings';
+import { spacing } from '@/styles/layout';
+
+import { LeagueRulesSheet } from './LeagueRulesSheet';
+
+interface LeagueRulesRowProps {
+  values: FormatValues;
+  onChange: (values: FormatValues) => void;
+}
+
+export function LeagueRulesRow({ values, onChange }: LeagueRulesRowProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const presetLabel = findPreset(values) ?? 'Custom';
+  const summary = describeLeagueRules(values);
+
+  return (
+    <>
+      <Touchable
+        aria-label={`League rules, ${presetLabel}, ${summary}`}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.row}
+      >
+        <View style={styles.labels}>
+          <AppText variant="bodyStrong">League rules</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {summary}
+          </AppText>
+        </View>
+        <AppText variant="bodyStrong" color="link">
+          {presetLabel}
+        </AppText>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </Touchable>
+      {isSheetOpen && (
+        <LeagueRulesSheet values={values} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md },
+  labels: { flex: 1 },
+});
