@@ -1,0 +1,23 @@
+import { useEffect, type ReactElement } from 'react';
+
+import { IconButton } from '@/components/IconButton';
+import { navigateBack } from '@/components/navigation';
+import { useDeletedGameIds, useDeleteGame } from '@/hooks/useGameDeletion';
+
+/** Deletes the game and leaves Summary. The undo toast takes the place of a confirmation. */
+export function DeleteGameButton({ gameId }: { gameId: string }): ReactElement {
+  const deleteGame = useDeleteGame();
+  const isDeleted = useDeletedGameIds().includes(gameId);
+
+  useEffect(() => {
+    if (isDeleted) navigateBack();
+  }, [isDeleted]);
+
+  return (
+    <IconButton
+      icon="trash-outline"
+      accessibilityLabel="Delete game"
+      onPress={() => void deleteGame(gameId)}
+    />
+  );
+}

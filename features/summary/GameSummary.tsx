@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+
+import { EventEditorSheet } from '@/components/game/sheets/EventEditorSheet';
+import { navigateBack } from '@/components/navigation';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import type { GameState } from '@/domain/types';
+
+import { CorrectionButtons } from './CorrectionButtons';
+import { DeleteGameButton } from './DeleteGameButton';
+import { GoalTimeline } from './GoalTimeline';
+import { OtherEntries } from './OtherEntries';
+import { PenaltyList } from './PenaltyList';
+import { PeriodTable } from './PeriodTable';
+import { ResultCard } from './ResultCard';
+import { ShareButton } from './ShareButton';
+import { ShootoutAttempts } from './ShootoutAttempts';
+import { TeamComparison } from './TeamComparison';
+
+/** `state` is final. */
+export function GameSummary({ state }: { state: GameState }): ReactElement {
+  const [editedEventId, setEditedEventId] = useState<string | null>(null);
+
+  return (
+    <Screen
+      isScrollable
+      header={
+        <ScreenHeader
+          title="Summary"
+          onBack={navigateBack}
+          right={<DeleteGameButton gameId={state.game.id} />}
+        />
+      }
+      footer={<ShareButton state={state} />}
+    >
+      <ResultCard game={state.game} />
+      <CorrectionButtons state={state} />
+      <TeamComparison state={state} />
+      <PeriodTable state={state} />
+      <GoalTimeline state={state} onEditEvent={setEditedEventId} />
+      <ShootoutAttempts state={state} />
+      <PenaltyList state={state} onEditEvent={setEditedEventId} />
+      <OtherEntries state={state} onEditEvent={setEditedEventId} />
+      {editedEventId !== null && (
+        <EventEditorSheet eventId={editedEventId} onClose={() => setEditedEventId(null)} />
+      )}
+    </Screen>
+  );
+}
