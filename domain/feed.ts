@@ -1,7 +1,7 @@
 import { cacheByState } from './cacheByState';
 import { comparePeriodTimes, isPlayEvent } from './events';
 import { clampPeriodTime, getLatestTime } from './gameTime';
-import type { GameEvent, GameState, PeriodTime, PerTeam, Team } from './types';
+import type { GameEvent, PeriodTime, PerTeam, Team } from './types';
 
 export interface FeedItem {
   /** For consecutive clock adjustments, the last one. */

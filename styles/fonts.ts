@@ -4,7 +4,6 @@ import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
 import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { FontSource } from 'expo-font';
 
 import { fontFamilies } from '@/styles/typography';
@@ -17,5 +16,4 @@ export const FONT_SOURCES: Record<string, FontSource> = {
   [fontFamilies.condensedSemiBold]: BarlowCondensed_600SemiBold,
   [fontFamilies.condensedBold]: BarlowCondensed_700Bold,
   ...Ionicons.font,
-  ...MaterialCommunityIcons.font,
 };

@@ -11,10 +11,12 @@ interface ShootoutMarksProps {
   team: Team;
   /** Empty marks fill the row up to this count. */
   minimumCount: number;
+  size?: number;
 }
 
-export function ShootoutMarks({ attempts, team, minimumCount }: ShootoutMarksProps): ReactElement {
+export function ShootoutMarks({ attempts, team, minimumCount, size = 24 }: ShootoutMarksProps): ReactElement {
   const emptyCount = Math.max(0, minimumCount - attempts.length);
+  const dimensions = { width: size, height: size };
   const description = attempts.map(({ scored }) => (scored ? 'goal' : 'miss')).join(', ') || 'no attempts';
   return (
     <View
@@ -24,12 +26,19 @@ export function ShootoutMarks({ attempts, team, minimumCount }: ShootoutMarksPro
       style={styles.row}
     >
       {attempts.map(({ id, scored }) => (
-        <View key={id} style={[styles.mark, { backgroundColor: colors[scored ? team : 'border'] }]}>
-          <Icon name={scored ? 'checkmark' : 'close'} size={16} color={scored ? 'textOnAccent' : 'text'} />
+        <View
+          key={id}
+          style={[styles.mark, dimensions, { backgroundColor: colors[scored ? team : 'border'] }]}
+        >
+          <Icon
+            name={scored ? 'checkmark' : 'close'}
+            size={size * 0.7}
+            color={scored ? 'textOnAccent' : 'text'}
+          />
         </View>
       ))}
       {Array.from({ length: emptyCount }, (_, index) => (
-        <View key={index} style={[styles.mark, styles.emptyMark]} />
+        <View key={index} style={[styles.mark, dimensions, styles.emptyMark]} />
       ))}
     </View>
   );
@@ -37,6 +46,6 @@ export function ShootoutMarks({ attempts, team, minimumCount }: ShootoutMarksPro
 
 const styles = StyleSheet.create({
   row: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  mark: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  mark: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   emptyMark: { borderWidth: 1.5, borderColor: colors.borderStrong },
 });

@@ -1,3 +1,4 @@
+import { TEAMS } from '@/domain/teams';
 import type { GameSetup, Team } from '@/domain/types';
 
 import { ScriptedGame } from './ScriptedGame';
@@ -11,9 +12,13 @@ const LONG_NAMES = {
 
 export type SampleScript = (createSampleGame: (setup?: Partial<GameSetup>) => ScriptedGame) => ScriptedGame;
 
+/** Alternates the teams, with 3 s of play before each shot. */
 function addShots(game: ScriptedGame, homeCount: number, awayCount: number): ScriptedGame {
-  for (let index = 0; index < homeCount + awayCount; index += 1) {
-    game.applyAction({ type: 'add_shot', team: index < homeCount ? 'home' : 'away' });
+  for (let index = 0; index < Math.max(homeCount, awayCount); index += 1) {
+    for (const team of TEAMS.filter((side) => index < (side === 'home' ? homeCount : awayCount))) {
+      const { currentPeriod, clockRemainingMs } = game.state.game;
+      game.runClockTo(currentPeriod, clockRemainingMs - 3000).applyAction({ type: 'add_shot', team });
+    }
   }
   return game;
 }

@@ -3,20 +3,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useGameSelector } from '@/contexts/GameContext';
+import { hasClock } from '@/domain/clock';
 import { findUnansweredStoppage } from '@/domain/penalty-box/getPenaltyBox';
 import { spacing } from '@/styles/layout';
 
 import { CoincidentalBanner } from './CoincidentalBanner';
 import { usePhaseActions } from './usePhaseActions';
 
+/** A penalty of the stoppage that the coincidental banner asks about. */
+export function useBannerTargetId(): string | undefined {
+  return useGameSelector(({ state }) =>
+    hasClock(state.game) ? findUnansweredStoppage(state)?.eventIds[0] : undefined,
+  );
+}
+
 /** The space above the feed: the coincidental banner, or else the buttons of an intermission or shootout. */
 export function PromptArea(): ReactElement | null {
   const status = useGameSelector(({ state }) => state.game.status);
-  const targetId = useGameSelector(({ state }) => findUnansweredStoppage(state)?.eventIds[0]);
-
-  if (status === 'final') return null;
-  if (targetId && status !== 'shootout') return <CoincidentalBanner targetId={targetId} />;
-  return status === 'live' ? null : <PhaseButtons />;
+  const targetId = useBannerTargetId();
+  if (targetId) return <CoincidentalBanner targetId={targetId} />;
+  return status === 'intermission' || status === 'shootout' ? <PhaseButtons /> : null;
 }
 
 function PhaseButtons(): ReactElement {

@@ -18,7 +18,7 @@ import { ShootoutBoard } from './clock/ShootoutBoard';
 import { Feed } from './feed/Feed';
 import { useSetOverlay } from './overlays/LiveOverlayContext';
 import { PenaltyColumn, PenaltyStrip } from './penalty-strip/PenaltyStrip';
-import { PromptArea } from './PromptArea';
+import { PromptArea, useBannerTargetId } from './PromptArea';
 import { TeamPanel } from './team-panel/TeamPanel';
 import { useAnnouncements } from './useAnnouncements';
 import { useScoreboardMetrics, type ScoreboardMetrics } from './useScoreboardMetrics';
@@ -38,7 +38,13 @@ export function Scoreboard(): ReactElement {
   useAnnouncements();
 
   return (
-    <Screen isFullWidth contentStyle={metrics.isLandscape ? styles.row : styles.column}>
+    <Screen
+      isFullWidth
+      contentStyle={[
+        metrics.isLandscape ? styles.row : styles.column,
+        { paddingHorizontal: metrics.edgePadding },
+      ]}
+    >
       <Layout metrics={metrics} isShootout={isShootout} onOpenMenu={() => setOverlay({ kind: 'menu' })} />
     </Screen>
   );
@@ -55,7 +61,7 @@ function PortraitLayout({ metrics, isShootout, onOpenMenu }: LayoutProps): React
       </View>
       <View style={[styles.row, { height: metrics.clockHeight }]}>
         {isShootout ? (
-          <ShootoutBoard />
+          <ShootoutBoard metrics={metrics} />
         ) : (
           <>
             <AdjustButton direction={-1} style={adjustButtonStyle} />
@@ -76,6 +82,8 @@ function PortraitLayout({ metrics, isShootout, onOpenMenu }: LayoutProps): React
 }
 
 function LandscapeLayout({ metrics, isShootout, onOpenMenu }: LayoutProps): ReactElement {
+  // The banner leaves no height for the feed.
+  const hasBanner = useBannerTargetId() !== undefined;
   const renderTeam = (team: Team): ReactElement => (
     <View style={[styles.column, { width: metrics.panelWidth }]}>
       <TeamPanel team={team} metrics={metrics} />
@@ -87,7 +95,7 @@ function LandscapeLayout({ metrics, isShootout, onOpenMenu }: LayoutProps): Reac
       {renderTeam('home')}
       <View style={[styles.column, styles.flexible]}>
         <View style={{ height: metrics.clockHeight }}>
-          {isShootout ? <ShootoutBoard /> : <MainClock metrics={metrics} />}
+          {isShootout ? <ShootoutBoard metrics={metrics} /> : <MainClock metrics={metrics} />}
         </View>
         <View style={[styles.row, { height: sizes.largeTouchTarget * metrics.scale }]}>
           {isShootout ? (
@@ -103,7 +111,7 @@ function LandscapeLayout({ metrics, isShootout, onOpenMenu }: LayoutProps): Reac
           {!isShootout && <AdjustButton direction={1} style={styles.flexible} />}
         </View>
         {!isShootout && <PromptArea />}
-        <Feed />
+        {!hasBanner && <Feed />}
       </View>
       {renderTeam('away')}
     </>

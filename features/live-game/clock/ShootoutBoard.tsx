@@ -9,11 +9,14 @@ import { getTeamCode, getTeamName, TEAMS } from '@/domain/teams';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 
+import type { ScoreboardMetrics } from '../useScoreboardMetrics';
+
 /** The most rounds that fit in one row on the narrowest phone. Earlier rounds scroll out of view. */
 const VISIBLE_ROUND_COUNT = 5;
 
 /** Takes the clock's position during a shootout. */
-export function ShootoutBoard(): ReactElement {
+export function ShootoutBoard({ metrics }: { metrics: ScoreboardMetrics }): ReactElement {
+  const scale = metrics.clockHeight < 140 ? 1 : 1.25 * metrics.scale;
   const state = useGameState();
   const { attempts, goals, nextTeam, round } = getShootout(state);
   const hiddenRoundCount = Math.max(0, round - VISIBLE_ROUND_COUNT);
@@ -28,7 +31,7 @@ export function ShootoutBoard(): ReactElement {
           color={nextTeam ?? 'stopped'}
           numberOfLines={1}
           maxFontSizeMultiplier={1}
-          style={styles.turn}
+          style={[styles.turn, { fontSize: 21 * scale }]}
         >
           {nextTeam ? `${getTeamName(state.game, nextTeam)} to shoot` : 'Either team starts'}
         </AppText>
@@ -43,16 +46,22 @@ export function ShootoutBoard(): ReactElement {
             color={team}
             numberOfLines={1}
             maxFontSizeMultiplier={1}
-            style={styles.code}
+            style={{ width: 50 * scale, fontSize: 19 * scale }}
           >
             {getTeamCode(state.game, team)}
           </AppText>
           <ShootoutMarks
             team={team}
+            size={24 * scale}
             attempts={attempts[team].slice(hiddenRoundCount)}
             minimumCount={Math.max(SHOOTOUT_ROUND_COUNT, round - hiddenRoundCount)}
           />
-          <AppText variant="number" align="right" maxFontSizeMultiplier={1} style={styles.goals}>
+          <AppText
+            variant="number"
+            align="right"
+            maxFontSizeMultiplier={1}
+            style={[styles.goals, { fontSize: 24 * scale }]}
+          >
             {goals[team]}
           </AppText>
         </View>
@@ -72,8 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceSunken,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  turn: { flex: 1, fontSize: 22 },
+  turn: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  code: { width: 56 },
   goals: { flexGrow: 1 },
 });

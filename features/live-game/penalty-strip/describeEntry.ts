@@ -3,7 +3,7 @@ import { getPenaltyBox } from '@/domain/penalty-box/getPenaltyBox';
 import type { BoxEntry } from '@/domain/penalty-box/types';
 import { getTeamCode, getTeamName } from '@/domain/teams';
 import { describePenalty, formatPlayerNumber } from '@/domain/text/describeEvents';
-import { formatPenaltyMinutes } from '@/domain/text/format';
+import { formatPenaltyLength, formatPenaltyMinutes } from '@/domain/text/format';
 import type { Game, GameState, Team } from '@/domain/types';
 
 /** Primitive values only, so that a row re-renders only when its text changes. */
@@ -23,7 +23,7 @@ function getTag(game: Game, { isRunning, isCoincidental, followingPenalties }: B
   if (!isRunning) return 'Queued';
   if (isCoincidental) return 'Coincidental';
   const [next] = followingPenalties;
-  return next ? `Then ${formatPenaltyMinutes(next.durationSec)}` : '';
+  return next ? `Then ${formatPenaltyLength(next.durationSec)}` : '';
 }
 
 export function describeEntry(state: GameState, team: Team, entryKey: string): EntryDescription | null {
