@@ -24,6 +24,7 @@ interface SheetFrameProps {
 export function SheetFrame({
   accessibilityLabel,
   onClose,
+  hasTextInput,
   isCloseGuarded,
   children,
 }: SheetFrameProps): ReactElement {

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { SettingGroup } from '@/components/SettingGroup';
-import { SettingRow } from '@/components/SettingRow';
 import { REGULATION_PERIOD_COUNT } from '@/domain/clock';
 import { TIE_BREAK_LABELS } from '@/domain/setup/describeRules';
 import { hasOvertime, isFullPeriodOvertime } from '@/domain/setup/settings';
 
 import { LeagueRulesRow } from './LeagueRulesRow';
 import { LengthRow } from './LengthRow';
+import { NotApplicableRow } from './NotApplicableRow';
 import { SkaterCountRow } from './SkaterCountRow';
 import type { FormatEditor } from './types';
 
@@ -26,11 +25,7 @@ export function FormatGroup({ title, editor }: { title: string; editor: FormatEd
           hint={isFullPeriodOvertime(values) ? 'A full period' : 'Sudden death'}
         />
       ) : (
-        <SettingRow label="Overtime" hint={TIE_BREAK_LABELS[values.tieBreak]}>
-          <AppText variant="bodyStrong" color="textSecondary">
-            None
-          </AppText>
-        </SettingRow>
+        <NotApplicableRow label="Overtime" hint={TIE_BREAK_LABELS[values.tieBreak]} />
       )}
       <SkaterCountRow
         label="Skaters per side"

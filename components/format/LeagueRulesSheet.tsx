@@ -7,13 +7,13 @@ import { SettingGroup } from '@/components/SettingGroup';
 import { Sheet } from '@/components/Sheet';
 import { TIE_BREAK_LABELS } from '@/domain/setup/describeRules';
 import { applyPreset, findPreset, PRESET_NAMES } from '@/domain/setup/presets';
-import { formatLengthSec, hasOvertime, type FormatValues } from '@/domain/setup/settings';
+import { formatLengthSec, type FormatValues } from '@/domain/setup/settings';
 import type { TieBreak } from '@/domain/types';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { spacing } from '@/styles/layout';
 
 import { LengthRow } from './LengthRow';
-import { SkaterCountRow } from './SkaterCountRow';
+import { OvertimeGroup } from './OvertimeGroup';
 import { TieBreakOption } from './TieBreakOption';
 import { useValidatedFormat } from './useValidatedFormat';
 
@@ -31,7 +31,6 @@ export function LeagueRulesSheet({ values, onChange, onClose }: LeagueRulesSheet
   const isLandscape = useIsLandscape();
   const editor = useValidatedFormat(values, onChange);
   const presetName = findPreset(values);
-  const otSkaterCount = values.otSkaterCount ?? values.defaultSkaters;
   const hasError = Object.keys(editor.errors).length > 0;
 
   return (
@@ -77,28 +76,7 @@ export function LeagueRulesSheet({ values, onChange, onClose }: LeagueRulesSheet
               ))}
             </SettingGroup>
           </View>
-          {hasOvertime(values) && (
-            <SettingGroup title="Overtime">
-              <SkaterCountRow
-                label="Skaters in OT"
-                hint={
-                  otSkaterCount === values.defaultSkaters
-                    ? 'Full strength'
-                    : `${values.defaultSkaters} in regulation`
-                }
-                value={otSkaterCount}
-                maxCount={values.defaultSkaters}
-                onChange={(count) =>
-                  editor.changeField('otSkaterCount', count < values.defaultSkaters ? count : null)
-                }
-              />
-              <LengthRow
-                editor={editor}
-                name="otIntermissionMin"
-                hint={values.otIntermissionMin === null ? 'As intermission' : '0 skips it'}
-              />
-            </SettingGroup>
-          )}
+          <OvertimeGroup editor={editor} />
         </View>
       </View>
     </Sheet>

@@ -9,10 +9,10 @@ const SKATER_COUNTS = [5, 4, 3];
 interface SkaterCountRowProps {
   label: string;
   hint?: string;
-  value: number;
+  value: number | null;
   /** Higher counts are disabled. */
   maxCount?: number;
-  onChange: (skaterCount: number) => void;
+  onChange?: (skaterCount: number) => void;
 }
 
 export function SkaterCountRow({
@@ -30,7 +30,12 @@ export function SkaterCountRow({
   }));
   return (
     <SettingRow label={label} hint={hint}>
-      <SegmentedControl accessibilityLabel={label} options={options} value={value} onChange={onChange} />
+      <SegmentedControl
+        accessibilityLabel={label}
+        options={options}
+        value={value}
+        onChange={(count) => onChange?.(count)}
+      />
     </SettingRow>
   );
 }

@@ -26,7 +26,10 @@ test('Game Setup for a first game', async ({ page }) => {
   await pressStart(page);
   await page.getByText("Couldn't save — try again").hover();
   await captureScene(page, 'setup-save-failed');
+});
 
+test('Game Setup with invalid input', async ({ page }) => {
+  await page.goto('/setup');
   await page.getByLabel('Period length', { exact: true }).fill('45');
   await page.getByLabel('Home team code').fill('H1');
   await enterTeams(page, 'Northern Thunder Hawks A', 'Northern Thunder Hawks A');

@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import type { SetupValues } from '@/domain/setup/setupSchema';
 import { TEAMS } from '@/domain/teams';
 import type { GameSetup } from '@/domain/types';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePlayHaptic } from '@/hooks/usePlayHaptic';
 import { spacing } from '@/styles/layout';
 
@@ -24,6 +25,7 @@ export function GameSetupScreen(): ReactElement {
   const { form, formatEditor } = useSetupForm();
   const { startGame, conflict, dismissConflict, hasStarted } = useStartGame();
   const recentTeams = useRecentTeams();
+  const isLandscape = useIsLandscape();
   const playHaptic = usePlayHaptic();
   const scrollViewRef = useRef<ScrollView>(null);
   const sectionOffsets = useRef({ home: 0, away: 0, format: 0 });
@@ -39,31 +41,42 @@ export function GameSetupScreen(): ReactElement {
     playHaptic('warning');
   }
 
+  const startButton = (
+    <Button
+      label="Start"
+      size={isLandscape ? 'compact' : 'regular'}
+      onPress={() => void form.handleSubmit(handleValidSetup, scrollToFirstError)()}
+      style={styles.startButton}
+    />
+  );
+
+  // In landscape, a footer would leave no room for a field above the keyboard.
   return (
     <Screen
-      header={<ScreenHeader title="New game" onBack={navigateBack} />}
-      footer={
-        <Button
-          label="Start"
-          onPress={() => void form.handleSubmit(handleValidSetup, scrollToFirstError)()}
-        />
-      }
+      header={<ScreenHeader title="New game" onBack={navigateBack} right={isLandscape && startButton} />}
+      footer={!isLandscape && startButton}
+      isFullWidth={isLandscape}
       contentStyle={styles.body}
     >
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isLandscape && styles.columns]}
       >
-        {TEAMS.map((team) => (
-          <View key={team} onLayout={(event) => (sectionOffsets.current[team] = event.nativeEvent.layout.y)}>
-            <TeamCard team={team} form={form} recentTeams={recentTeams} />
-          </View>
-        ))}
+        <View style={[styles.teams, isLandscape && styles.column]}>
+          {TEAMS.map((team) => (
+            <View
+              key={team}
+              onLayout={(event) => (sectionOffsets.current[team] = event.nativeEvent.layout.y)}
+            >
+              <TeamCard team={team} form={form} recentTeams={recentTeams} />
+            </View>
+          ))}
+        </View>
         <View
           onLayout={(event) => (sectionOffsets.current.format = event.nativeEvent.layout.y)}
-          style={styles.format}
+          style={isLandscape && styles.column}
         >
           <FormatGroup title="Game format" editor={formatEditor} />
         </View>
@@ -82,6 +95,9 @@ export function GameSetupScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.sm },
-  format: { marginTop: spacing.xs },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.sm },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  teams: { gap: spacing.md },
+  startButton: { minWidth: 160 },
 });

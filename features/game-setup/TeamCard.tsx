@@ -86,6 +86,7 @@ export function TeamCard({ team, form, recentTeams }: TeamCardProps): ReactEleme
           ref={codeRef}
           label="Code"
           accessibilityLabel={`${TEAM_LABELS[team]} code`}
+          placeholder={codeSource === 'generated' ? 'Auto' : undefined}
           autoCapitalize="characters"
           selectTextOnFocus
           maxFontSizeMultiplier={MAX_FONT_SCALES.numberSmall}
