@@ -6,6 +6,7 @@ import {
   endPeriod,
   enterNextPhase,
   finishGame,
+  getDecidingPeriod,
   getNextPhase,
   isTiedAfterPeriod,
   removeEventsAfterPeriod,
@@ -17,9 +18,15 @@ import type { GameState } from './types';
 /** Ends or reopens the game so that its phase agrees with its goals and shootout attempts. */
 export function reconcileOutcome(state: GameState, nowMs: number): GameState {
   assertNoPlayAfterDecision(state);
-  const { status, currentPeriod, endedEarly } = state.game;
+  const { status, currentPeriod, clockRemainingMs, endedEarly } = state.game;
   if (endedEarly) return state;
-  if (status === 'live') return isOvertime(currentPeriod) ? reconcileOvertime(state, nowMs) : state;
+
+  const decidingPeriod = getDecidingPeriod(state);
+  if (decidingPeriod < currentPeriod) return finishAfterPeriod(state, decidingPeriod, nowMs);
+  if (status === 'live') {
+    const hasOvertimeGoal = isOvertime(currentPeriod) && !isTiedAfterPeriod(state, currentPeriod);
+    return hasOvertimeGoal ? endPeriod(state, nowMs, 'overtime_goal', clockRemainingMs) : state;
+  }
 
   const { endReason, clockBeforeMs, createdAt } = getPeriodEnd(state, currentPeriod);
   if (endReason === 'overtime_goal' && clockBeforeMs !== null && isTiedAfterPeriod(state, currentPeriod)) {
@@ -32,17 +39,10 @@ export function reconcileOutcome(state: GameState, nowMs: number): GameState {
   return enterNextPhase(removeEventsAfterPeriod(state, currentPeriod), Date.parse(createdAt));
 }
 
-function reconcileOvertime(state: GameState, nowMs: number): GameState {
-  const { currentPeriod, clockRemainingMs } = state.game;
-  if (isTiedAfterPeriod(state, currentPeriod)) return state;
-
-  const previousPeriod = currentPeriod - 1;
-  if (isTiedAfterPeriod(state, previousPeriod))
-    return endPeriod(state, nowMs, 'overtime_goal', clockRemainingMs);
-
-  // The game was decided before this period, which has not been played.
-  const truncated = removeEventsAfterPeriod(state, previousPeriod);
-  return finishGame(updateGame(truncated, { status: 'intermission', currentPeriod: previousPeriod }), nowMs);
+/** Drops the periods after `period`, none of which has been played. */
+function finishAfterPeriod(state: GameState, period: number, nowMs: number): GameState {
+  const truncated = removeEventsAfterPeriod(state, period);
+  return finishGame(updateGame(truncated, { status: 'intermission', currentPeriod: period }), nowMs);
 }
 
 function assertNoPlayAfterDecision(state: GameState): void {

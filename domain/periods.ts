@@ -20,6 +20,15 @@ export function isTiedAfterPeriod(state: GameState, period: number): boolean {
   return getLeadingTeam(countByTeam(goals)) === null;
 }
 
+/** The first period from the 3rd on after which the score is not tied, or else `currentPeriod`. */
+export function getDecidingPeriod(state: GameState): number {
+  const { currentPeriod } = state.game;
+  for (let period = REGULATION_PERIOD_COUNT; period < currentPeriod; period += 1) {
+    if (!isTiedAfterPeriod(state, period)) return period;
+  }
+  return currentPeriod;
+}
+
 /** What follows the end of `currentPeriod`. */
 export function getNextPhase(state: GameState): 'period' | 'shootout' | 'final' {
   const { currentPeriod, tieBreak } = state.game;

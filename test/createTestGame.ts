@@ -1,8 +1,16 @@
-import { ScriptedGame } from '@/dev/samples/ScriptedGame';
+import { parsePeriodTime, ScriptedGame } from '@/dev/samples/ScriptedGame';
 import { getRemainingMs } from '@/domain/clock';
 import { findPlayEvent } from '@/domain/events';
 import { getPenaltyBox } from '@/domain/penalty-box/getPenaltyBox';
-import { formatClockTime, formatCountdown, formatPhase, formatSkaters } from '@/domain/text/format';
+import { getScore } from '@/domain/teams';
+import {
+  formatClockTime,
+  formatCountdown,
+  formatPeriodTime,
+  formatPhase,
+  formatScore,
+  formatSkaters,
+} from '@/domain/text/format';
 import type { GameSetup, Team } from '@/domain/types';
 
 import { TEST_START_MS } from './fakes/FakeClock';
@@ -32,6 +40,39 @@ class TestGame extends ScriptedGame {
     );
   }
 
+  getScore() {
+    return formatScore(getScore(this.state.game));
+  }
+
+  /** For example `2nd 15:02`, as stored. */
+  getEventTime(eventId = this.lastEventId) {
+    return formatPeriodTime(this.getEvent(eventId));
+  }
+
+  startClock() {
+    return this.applyAction({ type: 'start_clock' });
+  }
+
+  stopClock() {
+    return this.applyAction({ type: 'stop_clock' });
+  }
+
+  adjustClock(deltaSec: number) {
+    return this.applyAction({ type: 'adjust_clock', deltaMs: deltaSec * 1000 });
+  }
+
+  setClock(time: string) {
+    return this.applyAction({ type: 'set_clock', clockMs: parsePeriodTime(time).clockMs });
+  }
+
+  endPeriod() {
+    return this.applyAction({ type: 'end_period', period: this.state.game.currentPeriod });
+  }
+
+  undoEvent(targetId = this.lastEventId) {
+    return this.applyAction({ type: 'undo_event', targetId });
+  }
+
   getEvent(eventId = this.lastEventId) {
     const event = findPlayEvent(this.state, eventId);
     if (!event) throw new Error(`No goal, shot or penalty has id ${eventId}`);
@@ -39,6 +80,7 @@ class TestGame extends ScriptedGame {
   }
 }
 
+export { parsePeriodTime };
 export type { TestGame };
 
 export function createTestGame(setup: Partial<GameSetup> = {}, gameId = 'game', nowMs = TEST_START_MS) {

@@ -17,7 +17,7 @@ export interface Comparison {
 export function compareRecord(record: GameRecord, observation: Observation): Comparison[] {
   const comparisons: Comparison[] = [];
   const compareValues = (field: string, location: string, expected: unknown, observed: unknown): void => {
-    if (expected === undefined) return;
+    if (expected === undefined || expected === null) return;
     comparisons.push({ field, location, expected, observed, isMatch: isDeepStrictEqual(expected, observed) });
   };
   const formatLocation = ({ period, clockSec }: { period: number; clockSec: number }): string =>

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 const team = z.enum(['home', 'away']);
-const perTeamCount = z.object({ home: z.number(), away: z.number() });
+/** Only compared, never read: a value of any shape is at worst a mismatch. */
+const expectedValue = z.unknown().optional();
 const playerNumber = z.number().nullable().default(null);
 const time = { period: z.number(), clockSec: z.number() };
 
@@ -14,8 +15,8 @@ const eventSchema = z.discriminatedUnion('type', [
     scorer: playerNumber,
     assist1: playerNumber,
     assist2: playerNumber,
-    penaltyShot: z.boolean().default(false),
-    expectedStrength: z.string().optional(),
+    penaltyShot: z.boolean().nullish().transform(Boolean),
+    expectedStrength: expectedValue,
   }),
   z.object({
     type: z.literal('penalty'),
@@ -30,8 +31,8 @@ const eventSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('faceoff'),
     ...time,
-    expectedSkaterCounts: perTeamCount.optional(),
-    expectedPenaltySec: z.record(z.string(), z.number()).optional(),
+    expectedSkaterCounts: expectedValue,
+    expectedPenaltySec: expectedValue,
   }),
 ]);
 
@@ -44,13 +45,12 @@ export const recordSchema = z.object({
     otSkaterCount: z.number().optional(),
     tieBreak: z.enum(['ot', 'none', 'ot_then_shootout', 'shootout', 'repeated_ot']).optional(),
     minorLengthSec: z.number().optional(),
+    majorLengthSec: z.number().optional(),
+    misconductLengthSec: z.number().optional(),
   }),
-  coincidentalChoice: z.enum(['four_on_four', 'substitute']).optional(),
+  coincidentalChoice: z.enum(['four_on_four', 'substitute']).nullish(),
   events: z.array(eventSchema),
-  expected: z
-    .object({ score: perTeamCount, shots: perTeamCount, penaltyMinutes: perTeamCount, result: z.string() })
-    .partial()
-    .optional(),
+  expected: z.looseObject({}).optional().catch(undefined),
 });
 
 export type GameRecord = z.infer<typeof recordSchema>;

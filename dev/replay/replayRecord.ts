@@ -1,8 +1,9 @@
 import { findLatestEvent, findPlayEvent } from '@/domain/events';
-import { findStoppage, getPenaltyBox } from '@/domain/penalty-box/getPenaltyBox';
+import { clampPeriodTime, getLatestTime } from '@/domain/gameTime';
+import { getPenaltyBox } from '@/domain/penalty-box/getPenaltyBox';
 import { getTeamStatistics } from '@/domain/statistics';
-import { getScore, mapTeams, TEAMS } from '@/domain/teams';
-import type { GameResult, GameState, PerTeam, Strength } from '@/domain/types';
+import { getScore, mapTeams } from '@/domain/teams';
+import type { CoincidentalChoice, GameResult, GameState, PerTeam, Strength } from '@/domain/types';
 
 import { ScriptedGame } from '../samples/ScriptedGame';
 import type { GameRecord, RecordEvent } from './record';
@@ -38,8 +39,8 @@ export function replayRecord(record: GameRecord): Observation {
     if (event.type === 'faceoff') faceoffs.push(observeFaceoff(game.state));
     if (event.type === 'goal')
       goalStrengths.push(findPlayEvent(game.state, game.lastEventId)?.strength ?? null);
-    if (event.type === 'penalty' && !isSameStoppage(event, record.events[index + 1])) {
-      answerCoincidentalPrompt(game, record.coincidentalChoice);
+    if (record.coincidentalChoice && !hasPendingPenalty(event, record.events.slice(index + 1))) {
+      answerCoincidentalPrompts(game, record.coincidentalChoice);
     }
   }
   game.runClockTo(MAXIMUM_PERIOD, 0);
@@ -64,7 +65,8 @@ function enterEvent(game: ScriptedGame, event: RecordEvent): void {
   }
 
   // With an explicit time, an event at 0:00 or after the final goes in as a missed event.
-  const time = { period: event.period, clockMs: event.clockSec * 1000 };
+  const recordedTime = { period: event.period, clockMs: event.clockSec * 1000 };
+  const time = clampPeriodTime(recordedTime, getLatestTime(game.state));
   switch (event.type) {
     case 'shot':
       game.applyAction({ type: 'add_shot', team: event.team, time });
@@ -87,32 +89,41 @@ function enterEvent(game: ScriptedGame, event: RecordEvent): void {
     case 'adjust_clock':
       game.applyAction({ type: 'adjust_clock', deltaMs: event.deltaSec * 1000 });
       break;
-    case 'undo_goal':
-      game.applyAction({
-        type: 'undo_event',
-        targetId: findLatestEvent(game.state, 'goal', event.team)?.id ?? '',
-      });
+    case 'undo_goal': {
+      const goal = findLatestEvent(game.state, 'goal', event.team);
+      if (goal) game.applyAction({ type: 'undo_event', targetId: goal.id });
+    }
   }
 }
 
-function isSameStoppage(penalty: RecordEvent & { type: 'penalty' }, next: RecordEvent | undefined): boolean {
-  return next?.type === 'penalty' && next.period === penalty.period && next.clockSec === penalty.clockSec;
+/** True when another penalty follows at the stoppage of `event`. A faceoff ends a stoppage. */
+function hasPendingPenalty(event: RecordEvent, laterEvents: readonly RecordEvent[]): boolean {
+  if (event.type === 'shootout_attempt') return false;
+  const next = laterEvents.find(({ type }) => type === 'penalty' || type === 'faceoff');
+  return next?.type === 'penalty' && next.period === event.period && next.clockSec === event.clockSec;
 }
 
-function answerCoincidentalPrompt(game: ScriptedGame, preference: GameRecord['coincidentalChoice']): void {
-  const targetId = game.lastEventId;
-  const stoppage = findStoppage(game.state, targetId);
-  if (!stoppage || !preference) return;
-  const choice = stoppage.allowsFourOnFour ? preference : 'substitute';
-  game.applyAction({ type: 'set_coincidental_choice', targetId, choice });
+function answerCoincidentalPrompts(game: ScriptedGame, preference: CoincidentalChoice): void {
+  for (const {
+    choice,
+    allowsFourOnFour,
+    eventIds: [targetId],
+  } of getPenaltyBox(game.state).stoppages) {
+    if (choice || !targetId) continue;
+    game.applyAction({
+      type: 'set_coincidental_choice',
+      targetId,
+      choice: allowsFourOnFour ? preference : 'substitute',
+    });
+  }
 }
 
 function observeFaceoff(state: GameState): FaceoffObservation {
-  const { skaters, entries } = getPenaltyBox(state);
   const penaltySec: Record<string, number> = {};
-  for (const { team, penalty, remainingMs } of TEAMS.flatMap((side) => entries[side])) {
-    const key = `${team}:${String(penalty.playerNumber)}`;
+  for (const { team, playerNumber, remainingMs } of state.penalties) {
+    if (remainingMs === 0) continue;
+    const key = `${team}:${String(playerNumber)}`;
     penaltySec[key] = (penaltySec[key] ?? 0) + Math.ceil(remainingMs / 1000);
   }
-  return { skaters, penaltySec };
+  return { skaters: getPenaltyBox(state).skaters, penaltySec };
 }

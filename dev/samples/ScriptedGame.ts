@@ -5,7 +5,7 @@ import type { GameAction } from '@/domain/commands/types';
 import { createGame } from '@/domain/createGame';
 import { createGameFormat, DEFAULT_SETTINGS } from '@/domain/setup/settings';
 import { createClockTimeSchema } from '@/domain/text/parseClockTime';
-import type { GameSetup, GameState, GoalDetails, PenaltyType, Team } from '@/domain/types';
+import type { GameSetup, GameState, GoalDetails, PenaltyType, PeriodTime, Team } from '@/domain/types';
 
 export const SAMPLE_SETUP: GameSetup = {
   ...createGameFormat(DEFAULT_SETTINGS),
@@ -20,6 +20,13 @@ const PAUSE_AFTER_PERIOD_MS = 2000;
 
 const PERIOD_LABELS = ['1st', '2nd', '3rd', 'OT', '2OT', '3OT'];
 const clockTimeSchema = createClockTimeSchema(0, 30 * 60_000);
+
+/** `time` is `2nd 15:30`, or `15:30` in `defaultPeriod`. */
+export function parsePeriodTime(time: string, defaultPeriod = 1): PeriodTime {
+  const [clockText = '', periodLabel] = time.split(' ').reverse();
+  const period = periodLabel ? PERIOD_LABELS.indexOf(periodLabel) + 1 : defaultPeriod;
+  return { period, clockMs: clockTimeSchema.parse(clockText) };
+}
 
 /** Acts as the scorekeeper: it drives the domain commands with simulated time and holds no hockey rules. */
 export class ScriptedGame {
@@ -83,9 +90,8 @@ export class ScriptedGame {
 
   /** `time` is `15:30` in the current period, or `2nd 15:30`. */
   playUntil(time: string): this {
-    const [clockText = '', periodLabel] = time.split(' ').reverse();
-    const period = periodLabel ? PERIOD_LABELS.indexOf(periodLabel) + 1 : this.state.game.currentPeriod;
-    return this.runClockTo(period, clockTimeSchema.parse(clockText));
+    const { period, clockMs } = parsePeriodTime(time, this.state.game.currentPeriod);
+    return this.runClockTo(period, clockMs);
   }
 
   addShot(time: string, team: Team): this {

@@ -6,6 +6,8 @@ import {
   endPeriod,
   findOvertimeGoalId,
   finishGame,
+  getDecidingPeriod,
+  getNextPhase,
   removeGameEnd,
   reopenPeriod,
   startNextPeriod,
@@ -51,10 +53,12 @@ export function getReopenPlan(state: GameState): ReopenPlan {
   if (winner && lastAttempt) return { kind: 'undo_shootout_attempt', targetId: lastAttempt.id };
 
   const status = listEvents(state, 'game_end')[0]?.gameStatus;
-  if (state.game.endedEarly && (status === 'intermission' || status === 'shootout')) {
+  // After End game, a correction can have decided the game, which leaves no phase to resume.
+  const isUndecided = state.game.endedEarly && getNextPhase(state) !== 'final';
+  if (isUndecided && (status === 'intermission' || status === 'shootout')) {
     return { kind: 'resume_phase', status };
   }
-  return { kind: 'reopen_period', ...describeReopenablePeriod(state, state.game.currentPeriod) };
+  return { kind: 'reopen_period', ...describeReopenablePeriod(state, getDecidingPeriod(state)) };
 }
 
 export function endPeriodEarly(state: GameState, { nowMs, period }: CommandOf<'end_period'>): GameState {

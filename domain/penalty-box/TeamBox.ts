@@ -45,11 +45,17 @@ export class TeamBox {
     return this.removeSegments((segment) => segment.remainingMs === 0);
   }
 
-  /** The running minor with the least time left, which a power-play goal ends. */
+  /** The running minor with the least time left. A tie goes to the player with the least time in total. */
   findReleasableMinor(): Segment | undefined {
+    const getTotalMs = ({ penalty }: Segment): number =>
+      sumRemainingMs(
+        this.queues.get(getPlayerKey(penalty))?.filter((segment) => segment.reducesSkaters) ?? [],
+      );
     return this.runningSegments
       .filter((segment) => segment.kind === 'minor' && !segment.isCoincidental)
-      .sort((first, second) => first.remainingMs - second.remainingMs)[0];
+      .sort(
+        (first, second) => first.remainingMs - second.remainingMs || getTotalMs(first) - getTotalMs(second),
+      )[0];
   }
 
   listEntries(): BoxEntry[] {
