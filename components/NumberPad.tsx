@@ -28,7 +28,7 @@ interface NumberPadProps {
   /** Receives a digit, `.` or `backspace`. With a stable function, a key press does not re-render the pad. */
   onKey: (key: string) => void;
   hasDecimalPoint?: boolean;
-  /** `wide` is 6 keys by 2 and needs 294 pt. `compact` is 4 keys by 3 and needs 194 pt. */
+  /** `wide` is 6 keys by 2 and needs 294 pt. `compact` is 4 by 3, needs 194 pt and fills its column. */
   layout?: keyof typeof DIGIT_ROWS;
 }
 
@@ -58,10 +58,10 @@ export const NumberPad = memo(function NumberPad({
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.stretched]}>
       <View style={[styles.column, { flex: isCompact ? 3.2 : 5.4 }]}>
         {DIGIT_ROWS[layout].map((digits) => (
-          <View key={digits[0]} style={styles.row}>
+          <View key={digits[0]} style={[styles.row, styles.stretched]}>
             {digits.map(renderKey)}
           </View>
         ))}
@@ -77,6 +77,7 @@ export const NumberPad = memo(function NumberPad({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: KEY_GAP },
+  stretched: { flexGrow: 1 },
   column: { flex: 1, gap: KEY_GAP },
   key: {
     flex: 1,

@@ -16,7 +16,7 @@ import { pickChanges } from './parts/pickChanges';
 import { ActionMessage, SheetMessage } from './parts/SheetMessage';
 import { useCloseWhen } from './parts/useCloseWhen';
 
-const HINT = 'Two digits move to the next box. After one digit, tap the next box.';
+const HINT = 'After a one-digit number, tap the next field.';
 const MESSAGE_LINE_COUNT = 2;
 
 interface GoalEntrySheetProps {

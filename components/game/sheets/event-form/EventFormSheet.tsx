@@ -71,7 +71,7 @@ export function EventFormSheet({
     const error = findClockInputError(clock, { minimumMs: 0, maximumMs: periodLengthMs });
     const tone = error && !clock.isAppending ? 'error' : 'info';
     return (
-      <SheetMessage text={error ?? 'Tap a box, then type on the pad.'} tone={tone} lineCount={lineCount} />
+      <SheetMessage text={error ?? 'Tap a field, then type on the pad.'} tone={tone} lineCount={lineCount} />
     );
   }
 
@@ -80,6 +80,7 @@ export function EventFormSheet({
       <PadSheet
         {...sheetProps}
         message={renderMessage()}
+        isMessageAbovePad
         onKey={form.pressKey}
         onSubmit={saveDraft}
         isCloseGuarded={form.isChanged}

@@ -40,5 +40,5 @@ export function PlayerPenaltyTabs({ event, onSelect }: PlayerPenaltyTabsProps): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: KEY_GAP },
-  chip: { flexGrow: 1, paddingHorizontal: KEY_GAP },
+  chip: { flexGrow: 1, flexBasis: '30%' },
 });

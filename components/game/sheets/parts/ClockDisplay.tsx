@@ -41,7 +41,7 @@ export function ClockDisplay({ input, isInvalid, onShift }: ClockDisplayProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, minHeight: 96, flexDirection: 'row', gap: spacing.sm },
+  row: { height: 96, flexDirection: 'row', gap: spacing.sm },
   display: {
     flex: 1,
     alignItems: 'center',

@@ -54,7 +54,7 @@ export const InfractionGrid = memo(function InfractionGrid({
         <AppText variant="bodyStrong" numberOfLines={2} adjustsFontSizeToFit style={styles.label}>
           {SHORT_LABELS[infraction.code] ?? infraction.label}
         </AppText>
-        <AppText variant="captionStrong" color="textSecondary">
+        <AppText aria-hidden variant="captionStrong" color="textSecondary">
           {minutes}
         </AppText>
       </Touchable>

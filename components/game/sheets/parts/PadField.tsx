@@ -32,7 +32,7 @@ export function PadField({
       onPress={onPress}
       style={[styles.field, isActive && { borderWidth: 2, borderColor: colors[activeColor] }, style]}
     >
-      <AppText variant="numberLarge" color={text ? 'text' : 'textSecondary'} numberOfLines={1}>
+      <AppText aria-hidden variant="numberLarge" color={text ? 'text' : 'textSecondary'} numberOfLines={1}>
         {text || '–'}
       </AppText>
     </Touchable>

@@ -15,6 +15,8 @@ interface PadSheetProps extends SheetTitleProps, Pick<SheetProps, 'onClose' | 'i
   /** The fields. They scroll; `message`, the pad and the buttons stay in view. */
   children: ReactNode;
   message: ReactNode;
+  /** In landscape, gives the fields their whole column by moving `message` to the pad's column. */
+  isMessageAbovePad?: boolean;
   onKey: (key: string) => void;
   hasDecimalPoint?: boolean;
   submitLabel: string;
@@ -28,6 +30,7 @@ interface PadSheetProps extends SheetTitleProps, Pick<SheetProps, 'onClose' | 'i
 export function PadSheet({
   children,
   message,
+  isMessageAbovePad = false,
   onKey,
   hasDecimalPoint,
   submitLabel,
@@ -42,16 +45,20 @@ export function PadSheet({
   return (
     <Sheet {...sheetProps} isScrollable={false} hasCloseButton={false} headerRight={<SmallClockButton />}>
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        <SheetScrollView
-          indicatorStyle="white"
-          alwaysBounceVertical={false}
-          style={isLandscape ? styles.flexible : styles.fields}
-          contentContainerStyle={[styles.column, styles.fieldsContent]}
-        >
-          {children}
-        </SheetScrollView>
+        <View style={[styles.body, isLandscape && styles.flexible]}>
+          <SheetScrollView
+            indicatorStyle="white"
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            style={styles.fields}
+            contentContainerStyle={styles.column}
+          >
+            {children}
+          </SheetScrollView>
+          {!isMessageAbovePad && message}
+        </View>
         <View style={[styles.column, isLandscape && styles.landscapeControls]}>
-          {message}
+          {isMessageAbovePad && message}
           <NumberPad onKey={handleKey} hasDecimalPoint={hasDecimalPoint} />
           <View style={styles.buttons}>
             <Button
@@ -72,7 +79,6 @@ const styles = StyleSheet.create({
   body: { flexShrink: 1, gap: spacing.sm },
   landscapeBody: { flexDirection: 'row', gap: spacing.lg },
   fields: { flexGrow: 0, flexShrink: 1 },
-  fieldsContent: { flexGrow: 1 },
   column: { gap: spacing.sm },
   landscapeControls: { width: '46%', justifyContent: 'flex-end' },
   buttons: { flexDirection: 'row', gap: spacing.sm },

@@ -1,0 +1,20 @@
+import type { Locator, Page } from '@playwright/test';
+
+const KEY_NAMES: Record<string, string> = { '.': 'Decimal point' };
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function clickButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await getButton(page, name).click();
+}
+
+/** Presses each character of `keys` on the open sheet's number pad. */
+export function typeKeys(page: Page, keys: string): Promise<void> {
+  return clickButtons(page, ...[...keys].map((key) => KEY_NAMES[key] ?? key));
+}
+
+export function selectOption(page: Page, name: string): Promise<void> {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
