@@ -65,7 +65,7 @@ export function ScoreHeader({ game, winner = null, badge }: ScoreHeaderProps): R
       </View>
       {hasLongName && (
         <View style={styles.row}>
-          <AppText variant="bodyStrong" style={styles.name}>
+          <AppText variant="bodyStrong" align="left" style={styles.name}>
             {homeName}
           </AppText>
           <AppText variant="bodyStrong" align="right" style={styles.name}>

@@ -8,7 +8,7 @@ import { radii } from '@/styles/layout';
 
 interface TeamCrestProps {
   team: Team;
-  /** One to four letters. */
+  /** A team code or a score: up to five characters. */
   code: string;
   size?: number;
 }

@@ -34,9 +34,9 @@ export function HistoryScreen(): ReactElement {
     if (games.length > 0) return null;
     return (
       <EmptyState
-        icon="sticks"
+        icon="puck"
         title="No games yet"
-        message="Every game you finish is saved here, ready to share."
+        message="Finished games are saved here."
         action={{ label: 'New game', icon: 'add', onPress: () => router.navigate('/setup') }}
       />
     );

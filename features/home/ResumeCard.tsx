@@ -12,6 +12,7 @@ import { getRemainingMs, hasClock } from '@/domain/clock';
 import { getShootout } from '@/domain/shootout';
 import { formatClockTime, formatPhase, formatScore } from '@/domain/text/format';
 import type { Game } from '@/domain/types';
+import { colors } from '@/styles/colors';
 import { spacing } from '@/styles/layout';
 
 import { useFocusedGameSelector } from './useFocusedGameSelector';
@@ -66,6 +67,6 @@ export function ResumeCard(): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
   statusRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
-  badge: { flexShrink: 1 },
+  badge: { flexShrink: 1, borderWidth: 1, borderColor: colors.borderStrong },
   clock: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
 });

@@ -13,11 +13,12 @@ import { PagedList } from './PagedList';
 import { SummarySection } from './SummarySection';
 import type { EventSectionProps } from './types';
 
-/** `Tripping`, `Boarding · Major`. The type is omitted for a minor, and when it repeats the infraction. */
+/** `Tripping`, `Boarding · Major`. The type is omitted for minors, and when it repeats the infraction. */
 function describeInfraction({ infraction, penaltyType }: Penalty): string {
   const { label } = getInfraction(infraction);
   const typeLabel = PENALTY_TYPES[penaltyType].label;
-  return penaltyType === 'minor' || typeLabel === label ? label : `${label} · ${typeLabel}`;
+  const isMinor = penaltyType === 'minor' || penaltyType === 'double_minor';
+  return isMinor || typeLabel === label ? label : `${label} · ${typeLabel}`;
 }
 
 export const PenaltyList = memo(function PenaltyList({

@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
   bodyRow: { borderTopWidth: 1, borderTopColor: colors.border },
   cell: { flex: 1, alignItems: 'center' },
   counts: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
-  shots: { letterSpacing: 0 },
+  shots: { fontSize: 14, letterSpacing: 0 },
 });
