@@ -5,15 +5,17 @@ import type { GameChange, GamePageRequest, GameStore } from './GameStore';
 import { migrateDatabase } from './migrations';
 import type { SqlConnection, SqlValue } from './SqlConnection';
 import { EVENTS, GAMES, PENALTIES, SETTINGS, selectRows, upsertRow, writeChangedRows } from './tables';
+import { TaskQueue } from './TaskQueue';
 
 export class SqliteGameStore implements GameStore {
   private connection: SqlConnection | null = null;
-  private queueTail: Promise<unknown> = Promise.resolve();
+  /** Serializes all access: overlapping transactions on one connection are not atomic. */
+  private readonly queue = new TaskQueue();
 
   constructor(private readonly openConnection: () => Promise<SqlConnection>) {}
 
   open(): Promise<void> {
-    return this.enqueueTask(async () => {
+    return this.queue.enqueueTask(async () => {
       if (this.connection) return;
       const connection = await this.openConnection();
       try {
@@ -81,17 +83,10 @@ export class SqliteGameStore implements GameStore {
   }
 
   private runWithConnection<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
-    return this.enqueueTask(() => {
+    return this.queue.enqueueTask(() => {
       if (!this.connection) throw new Error('SqliteGameStore.open() has not resolved');
       return task(this.connection);
     });
-  }
-
-  /** Serializes all access: overlapping transactions on one connection are not atomic. */
-  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.queueTail.then(task);
-    this.queueTail = Promise.allSettled([result]);
-    return result;
   }
 }
 

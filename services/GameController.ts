@@ -6,7 +6,8 @@ import { getMsUntilDigitChange, getRemainingMs } from '@/domain/clock';
 import type { GameAction, GameCommand } from '@/domain/commands/types';
 import type { GameState } from '@/domain/types';
 
-import { SAVE_FAILURE_TOAST_ID, showSaveFailure } from './saveFailure';
+import { FailedCommands } from './FailedCommands';
+import { showSaveFailure } from './saveFailure';
 import type { ToastStore } from './ToastStore';
 import type { Services } from './types';
 
@@ -32,11 +33,14 @@ interface PendingWrite {
   state: GameState;
 }
 
+const SUSPENDED_REJECTION = "This game can't be changed right now.";
+
 /** Runs one game: shows each command at once, writes the commands in order, and owns the clock's timer. */
 export class GameController {
   readonly snapshots: StoreApi<GameSnapshot>;
   private pendingWrites: PendingWrite[] = [];
-  private failedCommands: GameCommand[] = [];
+  private readonly failedCommands: FailedCommands;
+  private isSuspended = false;
   private writeLoop = Promise.resolve();
   private cancelTimer: (() => void) | null = null;
 
@@ -49,10 +53,15 @@ export class GameController {
       savedState,
       nowMs: dependencies.clock.getNowMs(),
     }));
+    this.failedCommands = new FailedCommands(dependencies.toasts, () => this.retryWrites());
   }
 
   getState(): GameState {
     return this.snapshots.getState().state;
+  }
+
+  getSavedState(): GameState {
+    return this.snapshots.getState().savedState;
   }
 
   createCommand(action: GameAction): GameCommand {
@@ -62,14 +71,19 @@ export class GameController {
 
   submitAction(action: GameAction): SubmitResult {
     const command = this.createCommand(action);
-    const { state, rejection } = applyCommand(this.getState(), command);
-    if (state !== this.getState()) this.enqueueWrite({ command: rejection ? null : command, state });
+    if (this.isSuspended) return { rejection: SUSPENDED_REJECTION, eventId: command.eventId };
+
+    const advanced = advanceGame(this.getState(), command.nowMs);
+    const { state, rejection } = applyCommand(advanced, command);
+    // A command with no effect still stores the deadlines that a failed write left unsaved.
+    this.enqueueWrite({ command: state === advanced ? null : command, state });
     this.publishState(state, command.nowMs);
     return { rejection, eventId: command.eventId };
   }
 
   /** One tick. It writes only when a deadline has passed. */
   advanceClock(): void {
+    if (this.isSuspended) return;
     const nowMs = this.dependencies.clock.getNowMs();
     const state = advanceGame(this.getState(), nowMs);
     if (state !== this.getState()) this.enqueueWrite({ command: null, state });
@@ -78,37 +92,56 @@ export class GameController {
 
   /** Saves whatever a failed write left unsaved. Its commands keep their original times. */
   async retryWrites(): Promise<void> {
-    await this.waitForWrites();
-    const nowMs = this.dependencies.clock.getNowMs();
-    let state = this.snapshots.getState().savedState;
-    for (const command of this.failedCommands.splice(0)) {
+    const commands = new Set(this.failedCommands.listCommands());
+    let state = this.getSavedState();
+    while (this.pendingWrites.length > 0) await this.writeLoop;
+    if (this.isSuspended || state !== this.getSavedState()) {
+      // The commands precede what was saved meanwhile, so they cannot be applied any more.
+      if (commands.size > 0) showSaveFailure(this.dependencies.toasts);
+      return;
+    }
+
+    // A write that was in flight can have failed as well.
+    for (const command of this.failedCommands.listCommands()) commands.add(command);
+    for (const command of commands) {
       state = applyCommand(state, command).state;
       this.enqueueWrite({ command, state });
     }
+    const nowMs = this.dependencies.clock.getNowMs();
     const advanced = advanceGame(state, nowMs);
-    if (advanced !== state) this.enqueueWrite({ command: null, state: advanced });
+    this.enqueueWrite({ command: null, state: advanced });
     this.publishState(advanced, nowMs);
   }
 
-  waitForWrites(): Promise<void> {
-    return this.writeLoop;
+  async waitForWrites(): Promise<void> {
+    while (this.pendingWrites.length > 0) await this.writeLoop;
   }
 
-  /** Adopts a state that was saved in a transaction with another game. */
-  replaceSavedState(savedState: GameState): void {
-    this.failedCommands = [];
-    this.snapshots.setState({ state: savedState, savedState });
+  /** Refuses commands and ticks until `resumeWrites`. Resolves once no write is pending. */
+  suspendWrites(): Promise<void> {
+    this.isSuspended = true;
+    this.stopTimer();
+    return this.waitForWrites();
+  }
+
+  resumeWrites(): void {
+    this.isSuspended = false;
     this.advanceClock();
   }
 
-  stopTimer(): void {
+  /** Adopts a state that was saved by another writer. Requires `suspendWrites`. */
+  replaceSavedState(savedState: GameState): void {
+    this.snapshots.setState({ state: savedState, savedState });
+  }
+
+  private stopTimer(): void {
     this.cancelTimer?.();
     this.cancelTimer = null;
   }
 
   private publishState(state: GameState, nowMs: number): void {
     this.stopTimer();
-    if (state.game.clockRunning) {
+    if (state.game.clockRunning && !this.isSuspended) {
       // Every deadline coincides with a digit change, so this one timer serves both.
       const delayMs = getMsUntilDigitChange(getRemainingMs(state.game, nowMs));
       this.cancelTimer = this.dependencies.clock.startTimer(() => {
@@ -119,38 +152,30 @@ export class GameController {
   }
 
   private enqueueWrite(write: PendingWrite): void {
+    if (write.state === (this.pendingWrites.at(-1)?.state ?? this.getSavedState())) return;
     this.pendingWrites.push(write);
     if (this.pendingWrites.length === 1) this.writeLoop = this.writePendingStates();
   }
 
   private async writePendingStates(): Promise<void> {
     for (let write = this.pendingWrites[0]; write; write = this.pendingWrites[0]) {
-      const previous = this.snapshots.getState().savedState;
       try {
-        await this.dependencies.store.saveGames([{ previous, next: write.state }]);
+        await this.dependencies.store.saveGames([{ previous: this.getSavedState(), next: write.state }]);
       } catch {
         this.rollBackPendingWrites();
         return;
       }
-      this.withdrawRetry(write);
+      if (write.command) this.failedCommands.reportSavedCommand();
+      else this.failedCommands.reportSavedDeadline();
       this.snapshots.setState({ savedState: write.state });
       this.pendingWrites.shift();
     }
   }
 
-  private withdrawRetry({ command }: PendingWrite): void {
-    const { toasts } = this.dependencies;
-    // A deadline is saved without the scorekeeper's knowledge, so the failure message stays.
-    if (!command && this.failedCommands.length > 0) showSaveFailure(toasts);
-    else toasts.hideToast(SAVE_FAILURE_TOAST_ID);
-    this.failedCommands = [];
-  }
-
   private rollBackPendingWrites(): void {
     const commands = this.pendingWrites.splice(0).flatMap(({ command }) => command ?? []);
-    if (commands.length > 0) this.failedCommands = commands;
     const nowMs = this.dependencies.clock.getNowMs();
-    this.publishState(advanceGame(this.snapshots.getState().savedState, nowMs), nowMs);
-    showSaveFailure(this.dependencies.toasts, () => this.retryWrites());
+    this.publishState(advanceGame(this.getSavedState(), nowMs), nowMs);
+    this.failedCommands.reportFailure(commands);
   }
 }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { GameChange } from '@/database/GameStore';
+import { TaskQueue } from '@/database/TaskQueue';
 import { applyCommand } from '@/domain/applyCommand';
 import type { GameAction } from '@/domain/commands/types';
 import { createGame } from '@/domain/createGame';
@@ -26,6 +27,8 @@ export class GameManager {
   /** The controller whose saved state is not final. */
   readonly unfinishedGame: StoreApi<GameController | null> = createStore<GameController | null>(() => null);
   private readonly controllers = new Map<string, GameController>();
+  /** Each operation reads `controllers` and then awaits the store, so operations must not overlap. */
+  private readonly queue = new TaskQueue();
 
   constructor(private readonly dependencies: GameManagerDependencies) {}
 
@@ -38,65 +41,91 @@ export class GameManager {
     return this.controllers.get(gameId);
   }
 
-  async loadGame(gameId: string): Promise<GameController | null> {
-    const loaded = this.findLoadedGame(gameId);
-    if (loaded) return loaded;
-    const state = await this.dependencies.store.loadGame(gameId);
-    return state && this.registerGame(state);
+  loadGame(gameId: string): Promise<GameController | null> {
+    return this.queue.enqueueTask(async () => {
+      const loaded = this.findLoadedGame(gameId);
+      if (loaded) return loaded;
+      const state = await this.dependencies.store.loadGame(gameId);
+      return state && this.registerGame(state);
+    });
   }
 
   /** `resolution` is required while a game is unfinished. Returns the new game's id. */
   async startGame(setup: GameSetup, resolution?: UnfinishedGameResolution): Promise<string> {
     const { ids, clock } = this.dependencies;
     const next = createGame(setup, ids.createId(), clock.getNowMs());
-    await this.saveAfterUnfinishedGame({ previous: null, next }, resolution);
+    const unfinished = this.unfinishedGame.getState();
+    await this.queue.enqueueTask(() =>
+      this.saveAfterResolving(unfinished, resolution, { previous: null, next }),
+    );
     return next.game.id;
   }
 
   /** Submits an action that reopens a final game while another game is unfinished. */
-  async reopenGame(
+  reopenGame(
     controller: GameController,
     action: GameAction,
     resolution: UnfinishedGameResolution,
   ): Promise<void> {
-    await controller.waitForWrites();
-    const previous = controller.snapshots.getState().savedState;
-    const { state: next, rejection } = applyCommand(previous, controller.createCommand(action));
-    if (rejection) throw new Error(`Action ${action.type} was rejected: ${rejection}`);
-    await this.saveAfterUnfinishedGame({ previous, next }, resolution);
+    const unfinished = this.unfinishedGame.getState();
+    const saveAction = (): Promise<void> => {
+      const previous = controller.getSavedState();
+      if (!this.isRegistered(controller)) throw new Error(`Game ${previous.game.id} was deleted`);
+      const { state: next, rejection } = applyCommand(previous, controller.createCommand(action));
+      if (rejection) throw new Error(`Action ${action.type} was rejected: ${rejection}`);
+      const isReopened = previous.game.status === 'final' && next.game.status !== 'final';
+      return this.saveAfterResolving(isReopened ? unfinished : null, resolution, { previous, next });
+    };
+    return this.queue.enqueueTask(() => this.runWhileSuspended(controller, saveAction));
   }
 
   /** Returns the deleted game for `restoreGames`, or null if it did not exist. */
-  async deleteGame(gameId: string): Promise<GameState | null> {
-    await this.findLoadedGame(gameId)?.waitForWrites();
-    const previous = await this.dependencies.store.loadGame(gameId);
-    if (previous) await this.saveChanges([{ previous, next: null }]);
-    return previous;
+  deleteGame(gameId: string): Promise<GameState | null> {
+    return this.queue.enqueueTask(() =>
+      this.runWhileSuspended(this.findLoadedGame(gameId) ?? null, async () => {
+        const previous = await this.dependencies.store.loadGame(gameId);
+        if (previous) await this.saveChanges([{ previous, next: null }]);
+        return previous;
+      }),
+    );
   }
 
   restoreGames(states: readonly GameState[]): Promise<void> {
-    return this.saveChanges(states.map((next) => ({ previous: null, next })));
+    return this.queue.enqueueTask(() => this.saveChanges(states.map((next) => ({ previous: null, next }))));
   }
 
-  private async saveAfterUnfinishedGame(
+  /** `resolution` applies to `controller` only, and only if its game is still the unfinished one. */
+  private saveAfterResolving(
+    controller: GameController | null,
+    resolution: UnfinishedGameResolution | undefined,
     change: GameChange,
-    resolution?: UnfinishedGameResolution,
   ): Promise<void> {
-    await this.unfinishedGame.getState()?.waitForWrites();
-    const controller = this.unfinishedGame.getState();
-    if (!controller || !resolution) return this.saveChanges([change]);
+    return this.runWhileSuspended(controller, () => {
+      if (!controller || !resolution || controller !== this.unfinishedGame.getState()) {
+        return this.saveChanges([change]);
+      }
+      const previous = controller.getSavedState();
+      const endCommand = controller.createCommand({ type: 'end_game' });
+      const next = resolution === 'end' ? applyCommand(previous, endCommand).state : null;
+      return this.saveChanges([{ previous, next }, change]);
+    });
+  }
 
-    // No deadline write may be queued between reading the saved state and replacing it.
-    controller.stopTimer();
-    const previous = controller.snapshots.getState().savedState;
-    const endCommand = controller.createCommand({ type: 'end_game' });
-    const next = resolution === 'end' ? applyCommand(previous, endCommand).state : null;
+  /** Keeps `controller` from writing during `task`. The controller of a deleted game stays suspended. */
+  private async runWhileSuspended<Result>(
+    controller: GameController | null,
+    task: () => Promise<Result>,
+  ): Promise<Result> {
+    await controller?.suspendWrites();
     try {
-      await this.saveChanges([{ previous, next }, change]);
-    } catch (error) {
-      controller.advanceClock();
-      throw error;
+      return await task();
+    } finally {
+      if (controller && this.isRegistered(controller)) controller.resumeWrites();
     }
+  }
+
+  private isRegistered(controller: GameController): boolean {
+    return this.findLoadedGame(controller.getState().game.id) === controller;
   }
 
   private async saveChanges(changes: readonly GameChange[]): Promise<void> {
@@ -130,14 +159,13 @@ export class GameManager {
   }
 
   private unregisterGame(controller: GameController): void {
-    controller.stopTimer();
     this.controllers.delete(controller.getState().game.id);
     this.publishUnfinishedGame();
   }
 
   private publishUnfinishedGame(): void {
     const unfinished = [...this.controllers.values()].find(
-      (controller) => controller.snapshots.getState().savedState.game.status !== 'final',
+      (controller) => controller.getSavedState().game.status !== 'final',
     );
     this.unfinishedGame.setState(unfinished ?? null, true);
   }

@@ -31,14 +31,20 @@ export function createAppContainer(services: Services): AppContainer {
     toasts,
     onControllerCreated: (controller): void => {
       cues.observeGame(controller);
+      controller.snapshots.subscribe(({ state }, previous) => {
+        if (state.game.status !== previous.state.game.status) updateKeepAwake();
+      });
     },
     onFinishedGamesChanged: (): void =>
       void queryClient.invalidateQueries({ queryKey: [FINISHED_GAMES_QUERY_KEY] }),
   });
 
-  games.unfinishedGame.subscribe((controller) => {
-    services.keepAwake.setActive(controller !== null);
-  });
+  // Follows the displayed status, so that a final whose write failed also releases the screen.
+  function updateKeepAwake(): void {
+    const status = games.unfinishedGame.getState()?.getState().game.status ?? 'final';
+    services.keepAwake.setActive(status !== 'final');
+  }
+  games.unfinishedGame.subscribe(updateKeepAwake);
   services.lifecycle.addForegroundListener((isForeground) => {
     cues.setForeground(isForeground);
     if (isForeground) games.unfinishedGame.getState()?.advanceClock();

@@ -92,6 +92,12 @@ test('a missed overtime goal turns a tie into an overtime win', () => {
   expect(game.state.game).toMatchObject({ status: 'final', result: 'ot', homeScore: 1 });
 });
 
+test('undoing a winner that was entered after overtime ran out restores the tie', () => {
+  const game = createTestGame().playUntil('OT 0:00').applyAction(createMissedGoal('home', 'OT 0:01'));
+
+  expect(game.undoEvent().state.game).toMatchObject({ status: 'final', result: 'tie' });
+});
+
 test('the scorer of the overtime winner can be entered after the final', () => {
   const game = createTestGame().addGoal('OT 2:31', 'away');
   const targetId = game.lastEventId;
