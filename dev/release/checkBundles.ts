@@ -13,13 +13,18 @@ const platformFilesSchema = z.object({ bundle: z.string(), assets: z.array(z.obj
 const exportMetadataSchema = z.object({ fileMetadata: z.record(z.enum(PLATFORMS), platformFilesSchema) });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
+export interface BundleSize {
+  platform: string;
+  bundleMb: number;
+  assetsMb: number;
+}
+
 function readJson(filePath: string): unknown {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-function formatTotalSize(filePaths: string[]): string {
-  const byteCount = filePaths.reduce((sum, filePath) => sum + statSync(filePath).size, 0);
-  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+function getTotalSizeMb(filePaths: string[]): number {
+  return filePaths.reduce((sum, filePath) => sum + statSync(filePath).size, 0) / 1_000_000;
 }
 
 function checkBundleSources(bundlePath: string): void {
@@ -32,18 +37,16 @@ function checkBundleSources(bundlePath: string): void {
   );
 }
 
-/** Exports the production bundles to `outputDirectory`, checks their sources and prints their sizes. */
-export function checkBundles(outputDirectory: string): void {
+/** Exports the production bundles to `outputDirectory`, checks their sources and returns their sizes. */
+export function checkBundles(outputDirectory: string): BundleSize[] {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   runExpo(PROJECT_ROOT, ['export', ...platformArguments, '--source-maps', '--output-dir', outputDirectory]);
 
   const { fileMetadata } = exportMetadataSchema.parse(readJson(path.join(outputDirectory, 'metadata.json')));
-  for (const platform of PLATFORMS) {
+  return PLATFORMS.map((platform) => {
     const bundlePath = path.join(outputDirectory, fileMetadata[platform].bundle);
     const assetPaths = fileMetadata[platform].assets.map((asset) => path.join(outputDirectory, asset.path));
     checkBundleSources(bundlePath);
-    console.log(
-      `${platform}: Hermes bundle ${formatTotalSize([bundlePath])}, assets ${formatTotalSize(assetPaths)}`,
-    );
-  }
+    return { platform, bundleMb: getTotalSizeMb([bundlePath]), assetsMb: getTotalSizeMb(assetPaths) };
+  });
 }

@@ -9,7 +9,7 @@ async function checkRelease(): Promise<void> {
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'stoptime-release-'));
   try {
     await checkNativeConfig(path.join(temporaryDirectory, 'native'));
-    checkBundles(path.join(temporaryDirectory, 'bundles'));
+    console.table(checkBundles(path.join(temporaryDirectory, 'bundles')));
   } finally {
     rmSync(temporaryDirectory, { recursive: true });
   }

@@ -11,6 +11,7 @@ import { seedStore } from '../samples/seedStore';
 export class DevGameStore extends SqliteGameStore {
   /** False until `open` has seeded the store. Simulated read and write failures do not apply to seeding. */
   private isSeedingComplete = false;
+  private writeCount = 0;
 
   constructor(private readonly launchOptions: LaunchOptions) {
     super(openDeviceDatabase);
@@ -22,7 +23,8 @@ export class DevGameStore extends SqliteGameStore {
 
     const { seedName } = this.launchOptions;
     if (seedName !== null && !this.isSeedingComplete && (await this.isEmpty())) {
-      await seedStore(this, seedName, Date.now());
+      // expo-sqlite returns the connection that the store has already opened.
+      await seedStore(this, await openDeviceDatabase(), seedName, Date.now());
     }
     this.isSeedingComplete = true;
   }
@@ -39,12 +41,20 @@ export class DevGameStore extends SqliteGameStore {
 
   override async saveGames(changes: readonly GameChange[]): Promise<void> {
     this.simulateFailure('failWrites');
+    this.writeCount += 1;
     return super.saveGames(changes);
   }
 
   override async saveSettings(settings: Settings): Promise<void> {
     this.simulateFailure('failWrites');
     return super.saveSettings(settings);
+  }
+
+  /** A read waits in the store's queue behind every write, and each write can start another. */
+  async waitForWrites(): Promise<void> {
+    const startCount = this.writeCount;
+    await this.loadSettings();
+    if (this.writeCount > startCount) await this.waitForWrites();
   }
 
   private simulateFailure(name: keyof Failures): void {
