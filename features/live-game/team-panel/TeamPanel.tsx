@@ -32,6 +32,8 @@ export function TeamPanel({ team, metrics }: TeamPanelProps): ReactElement {
   return (
     <Card
       tint={team}
+      role="group"
+      aria-label={team === 'home' ? 'Home team' : 'Away team'}
       style={[styles.panel, { width: panelWidth, padding: (panelWidth < 170 ? 8 : 10) * scale }]}
     >
       <View style={[styles.row, { height: 29 * scale }]}>
