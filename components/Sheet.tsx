@@ -9,6 +9,8 @@ import { SheetFrame } from '@/components/SheetFrame';
 import type { Team } from '@/domain/types';
 import { spacing } from '@/styles/layout';
 
+const LONG_TITLE_LENGTH = 24;
+
 export interface SheetProps {
   /** The parent must unmount the sheet in response, unless `isCloseGuarded` is true. */
   onClose: () => void;
@@ -47,6 +49,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const fullTitle = titlePrefix ? `${titlePrefix.text} ${title}` : title;
+  const titleStyle = fullTitle.length > LONG_TITLE_LENGTH && styles.longTitle;
   return (
     <Overlay onDismiss={onClose}>
       <SheetFrame
@@ -57,9 +60,9 @@ export function Sheet({
       >
         <View style={styles.header}>
           <View style={styles.titles}>
-            <AppText role="heading" variant="heading" numberOfLines={2}>
+            <AppText role="heading" variant="heading" numberOfLines={2} style={titleStyle}>
               {titlePrefix && (
-                <AppText variant="heading" color={titlePrefix.team}>
+                <AppText variant="heading" color={titlePrefix.team} style={titleStyle}>
                   {`${titlePrefix.text} `}
                 </AppText>
               )}
@@ -101,6 +104,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
+  longTitle: { fontSize: 20 },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.screenEdge },
   footer: {
