@@ -9,8 +9,8 @@ import {
 } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
-/** The second tap of a double tap on the opening control arrives within this interval. */
-const TOUCH_BLOCK_DURATION_MS = 300;
+/** The second tap of a double tap arrives within this interval. */
+export const TOUCH_BLOCK_DURATION_MS = 300;
 
 interface OverlayLayerProps {
   onDismiss: () => void;

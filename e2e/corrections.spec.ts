@@ -79,6 +79,20 @@ test('a double tap on an infraction adds one penalty', async ({ page }) => {
   await expect(page.getByLabel('Wolves penalty minutes: 2')).toBeVisible();
 });
 
+test('a tap right after the picker closes does not reach the Goal button behind it', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/game/sample?seed=new');
+  await clickButtons(page, 'Penalty for Wolves', '4');
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+
+  await clickButtons(page, /^Hooking/);
+  await getButton(page, 'Goal for Wolves').tap({ force: true });
+  await page.clock.resume();
+
+  await expect(getButton(page, 'Wolves #4 Hooking, in the box')).toBeVisible();
+  await expect(page.getByLabel('Wolves score: 0')).toBeVisible();
+});
+
 test('dragging Goal entry away keeps the typed scorer', async ({ page }) => {
   await page.goto('/game/sample?seed=new');
   await clickButtons(page, 'Goal for Hawks');

@@ -12,7 +12,7 @@ async function openGoalEntry(game = createTestGame()) {
 /** VoiceOver's escape gesture, which dismisses a sheet as the back button does. */
 async function dismissSheet() {
   const [layer] = screen.UNSAFE_root.findAll((node) => Boolean(node.props.onAccessibilityEscape));
-  act(() => layer?.props.onAccessibilityEscape());
+  act(() => void layer?.props.onAccessibilityEscape());
   await waitForIdle();
 }
 
