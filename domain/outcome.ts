@@ -19,10 +19,10 @@ import type { GameState } from './types';
 export function reconcileOutcome(state: GameState, nowMs: number): GameState {
   assertNoPlayAfterDecision(state);
   const { status, currentPeriod, clockRemainingMs, endedEarly } = state.game;
-  if (endedEarly) return state;
-
   const decidingPeriod = getDecidingPeriod(state);
   if (decidingPeriod < currentPeriod) return finishAfterPeriod(state, decidingPeriod, nowMs);
+  if (endedEarly) return state;
+
   if (status === 'live') {
     const hasOvertimeGoal = isOvertime(currentPeriod) && !isTiedAfterPeriod(state, currentPeriod);
     return hasOvertimeGoal ? endPeriod(state, nowMs, 'overtime_goal', clockRemainingMs) : state;
@@ -42,7 +42,8 @@ export function reconcileOutcome(state: GameState, nowMs: number): GameState {
 /** Drops the periods after `period`, none of which has been played. */
 function finishAfterPeriod(state: GameState, period: number, nowMs: number): GameState {
   const truncated = removeEventsAfterPeriod(state, period);
-  return finishGame(updateGame(truncated, { status: 'intermission', currentPeriod: period }), nowMs);
+  const { endedEarly } = state.game;
+  return finishGame(updateGame(truncated, { status: 'final', currentPeriod: period, endedEarly }), nowMs);
 }
 
 function assertNoPlayAfterDecision(state: GameState): void {

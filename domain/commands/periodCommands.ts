@@ -6,7 +6,6 @@ import {
   endPeriod,
   findOvertimeGoalId,
   finishGame,
-  getDecidingPeriod,
   getNextPhase,
   removeGameEnd,
   reopenPeriod,
@@ -58,7 +57,7 @@ export function getReopenPlan(state: GameState): ReopenPlan {
   if (isUndecided && (status === 'intermission' || status === 'shootout')) {
     return { kind: 'resume_phase', status };
   }
-  return { kind: 'reopen_period', ...describeReopenablePeriod(state, getDecidingPeriod(state)) };
+  return { kind: 'reopen_period', ...describeReopenablePeriod(state, state.game.currentPeriod) };
 }
 
 export function endPeriodEarly(state: GameState, { nowMs, period }: CommandOf<'end_period'>): GameState {

@@ -36,7 +36,7 @@ export function describeOutcomeChange(
 
   const score = formatScore(getScore(after));
   if (after.status === 'shootout') return `The game reopens at ${score} for the shootout.`;
-  if (after.status === 'live' && after.currentPeriod <= before.currentPeriod) {
+  if (after.status === 'live' && after.currentPeriod === before.currentPeriod) {
     const time = `${formatClockTime(after.clockRemainingMs)} left in ${formatPeriodName(after.currentPeriod)}`;
     return `The game reopens at ${score}, stopped with ${time}.`;
   }

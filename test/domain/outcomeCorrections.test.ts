@@ -80,6 +80,14 @@ test('a game finished with End game stays final, and its result is recomputed', 
   expect(game.state.game).toMatchObject({ status: 'final', result: 'tie' });
 });
 
+test('a missed winner after End game drops the overtime that was never played', () => {
+  const game = createTestGame().playUntil('OT 5:00').applyAction({ type: 'end_game' });
+
+  game.applyAction(createMissedGoal('home', '3rd 0:01'));
+
+  expect(game.state.game).toMatchObject({ result: 'regulation', currentPeriod: 3, endedEarly: true });
+});
+
 test('undoing the overtime winner reopens the game, live and stopped', () => {
   const game = createTestGame().addGoal('OT 2:31', 'away').undoEvent();
 
