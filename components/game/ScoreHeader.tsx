@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { TeamCrest } from '@/components/game/TeamCrest';
@@ -7,8 +7,8 @@ import type { Game, Team } from '@/domain/types';
 import type { ColorName } from '@/styles/colors';
 import { spacing } from '@/styles/layout';
 
-/** A longer name does not fit beside the score at a width of 360 pt. */
-const MAX_INLINE_NAME_LENGTH = 10;
+/** A longer name does not fit beside the score at a width of 360 pt and the default text size. */
+const MAX_INLINE_NAME_LENGTH = 9;
 
 interface ScoreHeaderProps {
   game: Pick<Game, `${Team}${'Name' | 'Code' | 'Score'}`>;
@@ -20,8 +20,9 @@ interface ScoreHeaderProps {
 
 export function ScoreHeader({ game, winner = null, badge }: ScoreHeaderProps): ReactElement {
   const { homeName, awayName, homeScore, awayScore } = game;
+  const { fontScale } = useWindowDimensions();
   const scoreStyle = Math.max(homeScore, awayScore) > 9 && styles.twoDigitScore;
-  const hasLongName = Math.max(homeName.length, awayName.length) > MAX_INLINE_NAME_LENGTH;
+  const hasLongName = Math.max(homeName.length, awayName.length) * fontScale > MAX_INLINE_NAME_LENGTH;
 
   function renderTeam(team: Team): ReactElement {
     return (

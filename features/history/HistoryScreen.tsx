@@ -29,7 +29,7 @@ export function HistoryScreen(): ReactElement {
   }
 
   function renderStatus(): ReactElement | null {
-    if (query.isError) return <GamesErrorState onRetry={retryLoad} />;
+    if (query.isError) return <GamesErrorState isCompact={games.length > 0} onRetry={retryLoad} />;
     if (query.isPending || query.hasNextPage) return <LoadingState label="Loading games" />;
     if (games.length > 0) return null;
     return (

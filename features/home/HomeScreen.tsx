@@ -48,7 +48,9 @@ export function HomeScreen(): ReactElement {
   const { games, query } = useFinishedGames(RECENT_GAME_COUNT);
 
   function renderFinishedGames(): ReactElement | null {
-    if (query.isError) return <GamesErrorState onRetry={() => void query.refetch()} />;
+    if (query.isError) {
+      return <GamesErrorState isCompact={unfinishedGame !== null} onRetry={() => void query.refetch()} />;
+    }
     if (games.length > 0) return <RecentGames games={games} />;
     if (unfinishedGame) return null;
     return query.isFetching ? <LoadingState label="Loading games" /> : <Welcome />;
