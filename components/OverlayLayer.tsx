@@ -1,27 +1,14 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-
-/** The second tap of a double tap arrives within this interval. */
-export const TOUCH_BLOCK_DURATION_MS = 300;
 
 interface OverlayLayerProps {
   onDismiss: () => void;
   children: ReactNode;
 }
 
-/** The modal behaviour of every overlay: focus, the back button and the double-tap guard. */
+/** The modal behaviour of every overlay: focus and the back button. */
 export function OverlayLayer({ onDismiss, children }: OverlayLayerProps): ReactElement {
   const layerRef = useRef<View>(null);
-  const [isLaidOut, setIsLaidOut] = useState(false);
-  const [isTouchBlocked, setIsTouchBlocked] = useState(true);
   const dismissOverlay = useEffectEvent(onDismiss);
 
   useLayoutEffect(() => {
@@ -38,22 +25,9 @@ export function OverlayLayer({ onDismiss, children }: OverlayLayerProps): ReactE
     return () => subscription.remove();
   }, []);
 
-  useEffect(() => {
-    if (!isLaidOut) return undefined;
-    const timer = setTimeout(() => setIsTouchBlocked(false), TOUCH_BLOCK_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isLaidOut]);
-
   return (
-    <View
-      ref={layerRef}
-      tabIndex={-1}
-      onAccessibilityEscape={onDismiss}
-      onLayout={() => setIsLaidOut(true)}
-      style={styles.layer}
-    >
+    <View ref={layerRef} tabIndex={-1} onAccessibilityEscape={onDismiss} style={styles.layer}>
       {children}
-      {isTouchBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OverlayContext, type OverlayActions } from '@/components/OverlayContext';
-import { TOUCH_BLOCK_DURATION_MS } from '@/components/OverlayLayer';
 import { ToastHost } from '@/components/ToastHost';
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 
 /**
  * Draws sheets, dialogs and the toast above `children`. They share one native window, so one can
@@ -12,22 +12,13 @@ import { ToastHost } from '@/components/ToastHost';
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState<ReadonlyMap<string, ReactNode>>(new Map());
   const [footerHeight, setFooterHeight] = useState(0);
-  // While positive, a blocker keeps the second tap of a double tap from the controls behind a closed overlay.
-  const [recentRemovalCount, setRecentRemovalCount] = useState(0);
-
-  useEffect(() => {
-    if (recentRemovalCount === 0) return undefined;
-    const timer = setTimeout(() => setRecentRemovalCount(0), TOUCH_BLOCK_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [recentRemovalCount]);
+  const { recordTouch, guard } = useDoubleTapGuard([...overlays.keys()].join());
 
   const actions = useMemo<OverlayActions>(
     () => ({
       setOverlay: (id, content) => setOverlays((current) => new Map(current).set(id, content)),
-      removeOverlay: (id) => {
-        setOverlays((current) => new Map([...current].filter(([otherId]) => otherId !== id)));
-        setRecentRemovalCount((count) => count + 1);
-      },
+      removeOverlay: (id) =>
+        setOverlays((current) => new Map([...current].filter(([otherId]) => otherId !== id))),
       setFooterHeight,
     }),
     [],
@@ -36,7 +27,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <OverlayContext value={actions}>
-      <View style={styles.root}>
+      <View onStartShouldSetResponderCapture={recordTouch} style={styles.root}>
         <View collapsable={false} aria-hidden={hasOverlay} style={styles.root}>
           {children}
         </View>
@@ -50,7 +41,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
             {content}
           </View>
         ))}
-        {recentRemovalCount > 0 && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+        {guard}
         <ToastHost edge={hasOverlay ? 'top' : 'bottom'} footerHeight={footerHeight} />
       </View>
     </OverlayContext>

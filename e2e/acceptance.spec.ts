@@ -148,6 +148,8 @@ test('12. Offline and delete', async ({ page, context }) => {
   await page.goto('/history?seed=final');
   const row = getButton(page, /^Hawks 2, Wolves 1/);
   await row.waitFor();
+  // A browser fetches each font on first use, whereas a phone has them in the bundle.
+  await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
   await context.setOffline(true);
 
   await row.click();

@@ -1,4 +1,4 @@
-import { getPlayerKey, sortSegments, sumRemainingMs } from './segments';
+import { sortSegments, sumRemainingMs } from './segments';
 import type { BoxEntry, Segment } from './types';
 
 /** The number of skater-reducing penalties that one team serves at a time. */
@@ -6,51 +6,53 @@ const SLOT_COUNT = 2;
 
 /** One team's unserved segments. Mutable, and private to one run of `computePenaltyBox`. */
 export class TeamBox {
-  /** In order of assessment. */
-  private segments: Segment[] = [];
   /** Each player's segments in serving order, by player key. */
-  private queues = new Map<string, Segment[]>();
-  private slotKeys = new Set<string>();
+  private readonly queues = new Map<string, Segment[]>();
+  /**
+   * The current segments that reduce skaters, by player key. The first `SLOT_COUNT` hold the slots. A Map
+   * keeps a key's position when its value changes, so a player keeps a slot across consecutive penalties.
+   */
+  private readonly reducingHeads = new Map<string, Segment>();
+  /** The current segments that need no slot, by player key. */
+  private readonly otherHeads = new Map<string, Segment>();
   private runningSegments: Segment[] = [];
 
   countOccupiedSlots(): number {
-    return this.slotKeys.size;
+    return Math.min(this.reducingHeads.size, SLOT_COUNT);
   }
 
   getMsUntilExpiry(): number {
-    return Math.min(...this.runningSegments.map((segment) => segment.remainingMs));
+    return this.runningSegments.reduce(
+      (minimum, segment) => Math.min(minimum, segment.remainingMs),
+      Infinity,
+    );
   }
 
   isRunning(segment: Segment): boolean {
     return this.runningSegments.includes(segment);
   }
 
-  addSegments(segments: readonly Segment[]): void {
-    this.segments.push(...segments);
-    this.assignSlots();
+  addSegment(segment: Segment): void {
+    this.setQueue(segment.playerKey, [...this.getQueue(segment), segment]);
   }
 
-  /** Returns the segments that it removed. */
-  removeSegments(shouldRemove: (segment: Segment) => boolean): Segment[] {
-    const removed = this.segments.filter(shouldRemove);
-    if (removed.length === 0) return removed;
-    this.segments = this.segments.filter((segment) => !removed.includes(segment));
-    this.assignSlots();
-    return removed;
+  removeSegment(segment: Segment): void {
+    this.setQueue(
+      segment.playerKey,
+      this.getQueue(segment).filter((other) => other !== segment),
+    );
   }
 
-  /** `durationMs` must not exceed `getMsUntilExpiry()`. Returns the segments that expired. */
+  /** `durationMs` must not exceed `getMsUntilExpiry()`. Returns the segments that reached 0. */
   serveTime(durationMs: number): Segment[] {
     for (const segment of this.runningSegments) segment.remainingMs -= durationMs;
-    return this.removeSegments((segment) => segment.remainingMs === 0);
+    return this.runningSegments.filter((segment) => segment.remainingMs === 0);
   }
 
   /** The running minor with the least time left. A tie goes to the player with the least time in total. */
   findReleasableMinor(): Segment | undefined {
-    const getTotalMs = ({ penalty }: Segment): number =>
-      sumRemainingMs(
-        this.queues.get(getPlayerKey(penalty))?.filter((segment) => segment.reducesSkaters) ?? [],
-      );
+    const getTotalMs = (head: Segment): number =>
+      sumRemainingMs(this.getQueue(head).filter((segment) => segment.reducesSkaters));
     return this.runningSegments
       .filter((segment) => segment.kind === 'minor' && !segment.isCoincidental)
       .sort(
@@ -58,6 +60,7 @@ export class TeamBox {
       )[0];
   }
 
+  /** In the order in which the players entered the box. */
   listEntries(): BoxEntry[] {
     return [...this.queues].flatMap(([key, queue]) => {
       const [head] = queue;
@@ -76,26 +79,26 @@ export class TeamBox {
     });
   }
 
-  private assignSlots(): void {
-    const queues = new Map<string, Segment[]>();
-    for (const segment of this.segments) {
-      const key = getPlayerKey(segment.penalty);
-      queues.set(key, sortSegments([...(queues.get(key) ?? []), segment]));
-    }
-    const heads = this.segments.filter(
-      (segment) => queues.get(getPlayerKey(segment.penalty))?.[0] === segment,
-    );
-    const keysNeedingSlot = heads
-      .filter((head) => head.reducesSkaters)
-      .map((head) => getPlayerKey(head.penalty));
-
-    // A player keeps a slot across consecutive penalties; free slots go out in order of assessment.
-    const holders = keysNeedingSlot.filter((key) => this.slotKeys.has(key));
-    const waiting = keysNeedingSlot.filter((key) => !this.slotKeys.has(key));
-    this.slotKeys = new Set([...holders, ...waiting].slice(0, SLOT_COUNT));
-    this.queues = queues;
-    this.runningSegments = heads.filter(
-      (head) => !head.reducesSkaters || this.slotKeys.has(getPlayerKey(head.penalty)),
-    );
+  private getQueue({ playerKey }: Segment): Segment[] {
+    return this.queues.get(playerKey) ?? [];
   }
+
+  private setQueue(playerKey: string, segments: readonly Segment[]): void {
+    const queue = sortSegments(segments);
+    const [head] = queue;
+    setOrDelete(this.queues, playerKey, head && queue);
+    setOrDelete(this.reducingHeads, playerKey, head?.reducesSkaters ? head : undefined);
+    setOrDelete(this.otherHeads, playerKey, head?.reducesSkaters ? undefined : head);
+
+    this.runningSegments = [];
+    for (const reducingHead of this.reducingHeads.values()) {
+      if (this.runningSegments.push(reducingHead) === SLOT_COUNT) break;
+    }
+    this.runningSegments.push(...this.otherHeads.values());
+  }
+}
+
+function setOrDelete<Value>(map: Map<string, Value>, key: string, value: Value | undefined): void {
+  if (value === undefined) map.delete(key);
+  else map.set(key, value);
 }

@@ -1,6 +1,6 @@
 import { mapTeams, TEAMS } from '../teams';
 import type { Team } from '../types';
-import { createSegments, getPlayerKey, sumRemainingMs } from './segments';
+import { createSegments, sumRemainingMs } from './segments';
 import type { CoincidentalStoppage, PenaltyInput, Segment } from './types';
 
 const CANCELLABLE_KINDS = ['major', 'minor'] as const;
@@ -56,8 +56,7 @@ function cancelSegment(segments: readonly Segment[], team: Team, kind: Segment['
   const uncancelled = segments.filter((segment) => segment.reducesSkaters);
   const [first] = listCandidates(uncancelled, team, kind)
     .map((segment) => {
-      const playerKey = getPlayerKey(segment.penalty);
-      const playerSegments = uncancelled.filter(({ penalty }) => getPlayerKey(penalty) === playerKey);
+      const playerSegments = uncancelled.filter(({ playerKey }) => playerKey === segment.playerKey);
       return { segment, segmentCount: playerSegments.length, totalMs: sumRemainingMs(playerSegments) };
     })
     .sort((left, right) => left.segmentCount - right.segmentCount || left.totalMs - right.totalMs);

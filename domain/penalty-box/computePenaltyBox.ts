@@ -75,7 +75,8 @@ class Simulation {
 
   addPenalty({ penalty, period }: PenaltyInput): void {
     if (!this.segments.has(penalty.eventId)) this.assessStoppage(period);
-    this.boxes[penalty.team].addSegments(this.segments.get(penalty.eventId) ?? []);
+    for (const segment of this.segments.get(penalty.eventId) ?? [])
+      this.boxes[penalty.team].addSegment(segment);
   }
 
   addGoal({ eventId, team, period, penaltyShot }: GoalInput): void {
@@ -84,16 +85,14 @@ class Simulation {
       this.goals.set(eventId, { strength: powerPlayTeam ? 'sh' : 'even', releasedEventId: null });
       return;
     }
-    const box = this.boxes[getOpponent(team)];
-    const minor = box.findReleasableMinor();
-    const released = box.removeSegments((segment) => segment === minor);
-    this.endSegments(released, 'released');
+    const minor = this.boxes[getOpponent(team)].findReleasableMinor();
+    if (minor) this.endSegments([minor], 'released');
     this.goals.set(eventId, { strength: 'pp', releasedEventId: minor?.penalty.eventId ?? null });
   }
 
   releasePenalty({ penalty }: ReleaseInput): void {
-    const released = this.boxes[penalty.team].removeSegments((segment) => segment.penalty === penalty);
-    this.endSegments(released, 'released');
+    const unserved = this.segments.get(penalty.eventId)?.filter((segment) => segment.remainingMs > 0);
+    this.endSegments(unserved ?? [], 'released');
   }
 
   createSnapshot(period: number): Omit<PenaltyBox, 'msUntilStrengthChange'> {
@@ -124,6 +123,7 @@ class Simulation {
   private endSegments(segments: readonly Segment[], status: 'expired' | 'released'): void {
     for (const segment of segments) {
       segment.remainingMs = 0;
+      this.boxes[segment.penalty.team].removeSegment(segment);
       this.lastEndings.set(segment.penalty.eventId, { status, gameTimeMs: this.gameTimeMs });
     }
   }

@@ -13,6 +13,7 @@ export function createSegments({ penalty, gameTimeMs }: PenaltyInput): Segment[]
   const kinds = SEGMENT_KINDS[penalty.penaltyType];
   return kinds.map((kind) => ({
     penalty,
+    playerKey: getPlayerKey(penalty),
     kind,
     assessedAtMs: gameTimeMs,
     remainingMs: (penalty.durationSec * 1000) / kinds.length,
@@ -21,7 +22,7 @@ export function createSegments({ penalty, gameTimeMs }: PenaltyInput): Segment[]
   }));
 }
 
-/** Penalties with equal keys are served consecutively. A blank number matches no other penalty. */
+/** A blank number matches no other penalty. */
 export function getPlayerKey({ team, playerNumber, eventId }: Penalty): string {
   return `${team}:${playerNumber ?? eventId}`;
 }

@@ -42,6 +42,8 @@ export interface PenaltyBoxInput {
 /** The unit that is served: a double minor has two segments, a game misconduct none. */
 export interface Segment {
   penalty: Penalty;
+  /** Segments with equal keys are served consecutively. */
+  playerKey: string;
   kind: 'major' | 'minor' | 'misconduct';
   assessedAtMs: number;
   remainingMs: number;
