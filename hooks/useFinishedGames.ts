@@ -6,7 +6,7 @@ import type { GamePageRequest } from '@/database/GameStore';
 import type { Game } from '@/domain/types';
 import { FINISHED_GAMES_QUERY_KEY } from '@/services/createAppContainer';
 
-import { useDeletedGameIds } from './useGameDeletion';
+import { useDeletedGameIds } from './useDeletedGameIds';
 
 interface FinishedGames {
   /** The loaded pages, newest first, without the games that are being deleted. */

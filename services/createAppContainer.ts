@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { GameDeleter } from './GameDeleter';
 import { GameManager } from './GameManager';
 import { PhaseCues } from './PhaseCues';
 import { SettingsController } from './SettingsController';
@@ -14,6 +15,7 @@ export interface AppContainer extends Services {
   toasts: ToastStore;
   settings: SettingsController;
   games: GameManager;
+  deleter: GameDeleter;
   queryClient: QueryClient;
   /** Opens the database and catches up the unfinished game. It can be called again after it rejects. */
   loadStoredData: () => Promise<void>;
@@ -55,5 +57,13 @@ export function createAppContainer(services: Services): AppContainer {
     await settings.loadSettings();
     await games.loadUnfinishedGame();
   };
-  return { ...services, toasts, settings, games, queryClient, loadStoredData };
+  return {
+    ...services,
+    toasts,
+    settings,
+    games,
+    deleter: new GameDeleter(games, toasts),
+    queryClient,
+    loadStoredData,
+  };
 }

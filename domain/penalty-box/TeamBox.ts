@@ -83,7 +83,7 @@ export class TeamBox {
     return this.queues.get(playerKey) ?? [];
   }
 
-  private setQueue(playerKey: string, segments: readonly Segment[]): void {
+  private setQueue(playerKey: string, segments: Segment[]): void {
     const queue = sortSegments(segments);
     const [head] = queue;
     setOrDelete(this.queues, playerKey, head && queue);

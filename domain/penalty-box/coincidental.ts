@@ -16,7 +16,7 @@ export interface Assessment {
  */
 export function assessPenalties(inputs: readonly PenaltyInput[], isFullStrength: boolean): Assessment {
   const segments = inputs.flatMap(createSegments);
-  if (CANCELLABLE_KINDS.every((kind) => countPairs(segments, kind) === 0))
+  if (inputs.length === 1 || CANCELLABLE_KINDS.every((kind) => countPairs(segments, kind) === 0))
     return { segments, stoppage: null };
 
   const reducingSegments = segments.filter((segment) => segment.reducesSkaters);

@@ -37,14 +37,18 @@ export const getPenaltyBox = cacheByState((state): PenaltyBox => {
 
   for (const { event, time } of listGoalsAndPenalties(state)) {
     const { id: eventId, team, penaltyShot } = event;
-    const position = { gameTimeMs: convertToGameTimeMs(spans, time), period: time.period };
+    const { period } = time;
+    const gameTimeMs = convertToGameTimeMs(spans, time);
     const penalty = penaltiesByEventId.get(eventId);
-    if (penalty) entries.push({ kind: 'penalty', ...position, penalty });
-    else if (team) entries.push({ kind: 'goal', ...position, eventId, team, penaltyShot });
+    if (penalty) entries.push({ kind: 'penalty', gameTimeMs, period, penalty });
+    else if (team) entries.push({ kind: 'goal', gameTimeMs, period, eventId, team, penaltyShot });
 
     if (penalty && penalty.releasedAtGameTimeMs !== null) {
-      const gameTimeMs = Math.min(penalty.releasedAtGameTimeMs, latestGameTimeMs);
-      releases.push({ kind: 'release', gameTimeMs, penalty });
+      releases.push({
+        kind: 'release',
+        gameTimeMs: Math.min(penalty.releasedAtGameTimeMs, latestGameTimeMs),
+        penalty,
+      });
     }
   }
 

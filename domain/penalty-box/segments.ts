@@ -38,7 +38,8 @@ function getServingRank({ kind, reducesSkaters }: Segment): number {
 }
 
 /** One player's segments, in the order in which they are served. */
-export function sortSegments(segments: readonly Segment[]): Segment[] {
+export function sortSegments(segments: Segment[]): Segment[] {
+  if (segments.length < 2) return segments;
   const sorted = [...segments].sort(
     (first, second) =>
       first.assessedAtMs - second.assessedAtMs || getServingRank(first) - getServingRank(second),

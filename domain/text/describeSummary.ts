@@ -1,4 +1,3 @@
-import type { PlayEvent } from '../events';
 import { getTeamName } from '../teams';
 import type { Game, GoalDetails, Team } from '../types';
 import { isolateText, markLeftToRight } from './bidi';
@@ -22,6 +21,6 @@ export function describeAssists({ assist1, assist2 }: GoalDetails): string {
 }
 
 /** `penalty shot` and `empty net`, where they apply. */
-export function listGoalFlags({ penaltyShot, emptyNet }: PlayEvent): string[] {
+export function listGoalFlags({ penaltyShot, emptyNet }: GoalDetails): string[] {
   return [penaltyShot ? 'penalty shot' : '', emptyNet ? 'empty net' : ''].filter(Boolean);
 }

@@ -46,6 +46,7 @@ export function HistoryList({ games, footer, onEndReached }: HistoryListProps): 
 
   return (
     <FlatList
+      aria-label="Finished games"
       data={items}
       extraData={revealedGameId}
       renderItem={renderItem}

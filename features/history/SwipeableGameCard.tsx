@@ -9,8 +9,8 @@ import { GameCard } from '@/components/game/GameCard';
 import { Icon } from '@/components/Icon';
 import { getSummaryPath } from '@/components/navigation';
 import { Touchable } from '@/components/Touchable';
+import { useServices } from '@/contexts/ServicesContext';
 import type { Game } from '@/domain/types';
-import { useDeleteGame } from '@/hooks/useGameDeletion';
 import { usePlayHaptic } from '@/hooks/usePlayHaptic';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
@@ -32,7 +32,7 @@ export const SwipeableGameCard = memo(function SwipeableGameCard({
   isRevealed,
   onRevealedGameChange,
 }: SwipeableGameCardProps): ReactElement {
-  const deleteGame = useDeleteGame();
+  const { deleteGame } = useServices().deleter;
   const playHaptic = usePlayHaptic();
 
   function handleDelete(): void {

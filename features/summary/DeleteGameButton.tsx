@@ -2,11 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import { navigateBack } from '@/components/navigation';
-import { useDeletedGameIds, useDeleteGame } from '@/hooks/useGameDeletion';
+import { useServices } from '@/contexts/ServicesContext';
+import { useDeletedGameIds } from '@/hooks/useDeletedGameIds';
 
 /** Deletes the game and leaves Summary. The undo toast takes the place of a confirmation. */
 export function DeleteGameButton({ gameId }: { gameId: string }): ReactElement {
-  const deleteGame = useDeleteGame();
+  const { deleteGame } = useServices().deleter;
   const isDeleted = useDeletedGameIds().includes(gameId);
 
   useEffect(() => {

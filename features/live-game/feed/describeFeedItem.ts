@@ -3,7 +3,9 @@ import { getPenalty, isPlayEvent } from '@/domain/events';
 import { sumAdjustmentsMs, type FeedItem } from '@/domain/feed';
 import { getInfraction } from '@/domain/infractions';
 import { getTeamCode } from '@/domain/teams';
+import { isolateText, markLeftToRight } from '@/domain/text/bidi';
 import { formatPlayerNumber, joinWords } from '@/domain/text/describeEvents';
+import { listGoalFlags } from '@/domain/text/describeSummary';
 import {
   formatClockDelta,
   formatClockTime,
@@ -42,11 +44,10 @@ export function describeFeedItem(state: GameState, item: FeedItem): FeedRowConte
 }
 
 function getRowText(state: GameState, { event, score, shots, adjustments }: FeedItem): RowText {
-  const code = event.team ? getTeamCode(state.game, event.team) : '';
+  const code = event.team ? markLeftToRight(isolateText(getTeamCode(state.game, event.team))) : '';
   switch (event.type) {
     case 'goal': {
-      const flags = [event.penaltyShot && 'penalty shot', event.emptyNet && 'empty net'].filter(Boolean);
-      const detail = [joinWords(code, formatPlayerNumber(event.scorer)), ...flags].join(' · ');
+      const detail = [joinWords(code, formatPlayerNumber(event.scorer)), ...listGoalFlags(event)].join(' · ');
       return { icon: 'goal-light', title: event.undone ? 'Goal' : `Goal ${formatScore(score)}`, detail };
     }
     case 'penalty': {
