@@ -2,12 +2,12 @@ import { SqliteGameStore } from '@/database/SqliteGameStore';
 import type { Services } from '@/services/types';
 
 import { createDeviceHorn } from './createDeviceHorn';
+import { createDeviceKeepAwake } from './createDeviceKeepAwake';
+import { createDeviceOrientation } from './createDeviceOrientation';
 import { deviceClock } from './deviceClock';
 import { deviceHaptics } from './deviceHaptics';
 import { deviceIds } from './deviceIds';
-import { deviceKeepAwake } from './deviceKeepAwake';
 import { deviceLifecycle } from './deviceLifecycle';
-import { deviceOrientation } from './deviceOrientation';
 import { deviceShareSheet } from './deviceShareSheet';
 import { openDeviceDatabase } from './openDeviceDatabase';
 
@@ -19,8 +19,8 @@ export function createDeviceServices(): Services {
     horn: createDeviceHorn(),
     haptics: deviceHaptics,
     shareSheet: deviceShareSheet,
-    keepAwake: deviceKeepAwake,
-    orientation: deviceOrientation,
+    keepAwake: createDeviceKeepAwake(deviceLifecycle),
+    orientation: createDeviceOrientation(deviceLifecycle),
     lifecycle: deviceLifecycle,
   };
 }
