@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { AppRoot } from '@/AppRoot';
+import { createAppRoot } from '@/AppRoot';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
 
 // The root layout hides the splash screen when the fonts are loaded.
@@ -10,4 +10,4 @@ void preventAutoHideAsync();
 const services = createDeviceServices();
 services.orientation.setRotationAllowed(false);
 
-registerRootComponent(() => <AppRoot services={services} />);
+registerRootComponent(createAppRoot(services));

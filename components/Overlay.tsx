@@ -1,12 +1,17 @@
 import { use, useId, useLayoutEffect, type ReactNode } from 'react';
 
-import { useOverlayActions } from '@/components/OverlayContext';
+import { useOverlayActions, type SheetOptions } from '@/components/OverlayContext';
 import { OverlayLayer } from '@/components/OverlayLayer';
 import { GameContext } from '@/contexts/GameContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface OverlayProps {
+  /** Announced to screen readers. */
+  title: string;
   /** Called by Android's back button and by VoiceOver's escape gesture. */
   onDismiss: () => void;
+  /** Present for a sheet, and absent for a dialog. */
+  sheetOptions?: SheetOptions;
   children: ReactNode;
 }
 
@@ -14,19 +19,20 @@ interface OverlayProps {
  * A portal into `OverlayProvider`. `children` see the contexts above that provider and `GameContext`,
  * and no other context of the screen that renders the overlay.
  */
-export function Overlay({ onDismiss, children }: OverlayProps): null {
+export function Overlay({ title, onDismiss, sheetOptions, children }: OverlayProps): null {
+  useAnnouncement(title);
   const id = useId();
   const controller = use(GameContext);
   const { setOverlay, removeOverlay } = useOverlayActions();
 
   useLayoutEffect(() => {
-    setOverlay(
-      id,
-      <GameContext value={controller}>
+    const content = (
+      <GameContext key={id} value={controller}>
         <OverlayLayer onDismiss={onDismiss}>{children}</OverlayLayer>
-      </GameContext>,
+      </GameContext>
     );
-  }, [id, controller, onDismiss, children, setOverlay]);
+    setOverlay(id, { content, sheetOptions });
+  }, [id, controller, onDismiss, sheetOptions, children, setOverlay]);
 
   useLayoutEffect(() => () => removeOverlay(id), [id, removeOverlay]);
 

@@ -1,8 +1,20 @@
 import { createContext, useContext, type ReactNode } from 'react';
 
+export interface SheetOptions {
+  onClose: () => void;
+  isCloseGuarded: boolean;
+  hasTextInput: boolean;
+}
+
+export interface OverlayEntry {
+  content: ReactNode;
+  /** undefined for a dialog. */
+  sheetOptions: SheetOptions | undefined;
+}
+
 export interface OverlayActions {
   /** Adds the overlay on top, or replaces the content of an existing `id`. */
-  setOverlay: (id: string, content: ReactNode) => void;
+  setOverlay: (id: string, entry: OverlayEntry) => void;
   removeOverlay: (id: string) => void;
   setFooterHeight: (height: number) => void;
 }

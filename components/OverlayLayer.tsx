@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 interface OverlayLayerProps {
@@ -6,14 +6,12 @@ interface OverlayLayerProps {
   children: ReactNode;
 }
 
-/** The modal behaviour of every overlay: focus and the back button. */
+/** The modal behaviour of every overlay: the keyboard closes, and the back button dismisses it. */
 export function OverlayLayer({ onDismiss, children }: OverlayLayerProps): ReactElement {
-  const layerRef = useRef<View>(null);
   const dismissOverlay = useEffectEvent(onDismiss);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
-    layerRef.current?.focus();
   }, []);
 
   // BackHandler calls the newest listener first, which is that of the topmost overlay.
@@ -26,12 +24,12 @@ export function OverlayLayer({ onDismiss, children }: OverlayLayerProps): ReactE
   }, []);
 
   return (
-    <View ref={layerRef} tabIndex={-1} onAccessibilityEscape={onDismiss} style={styles.layer}>
+    <View collapsable={false} onAccessibilityEscape={onDismiss} style={styles.layer}>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  layer: { flex: 1 },
 });

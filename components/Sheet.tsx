@@ -14,7 +14,7 @@ const LONG_TITLE_LENGTH = 24;
 export interface SheetProps {
   /** The parent must unmount the sheet in response, unless `isCloseGuarded` is true. */
   onClose: () => void;
-  /** When true, the backdrop and a drag call `onClose` and leave the sheet open. */
+  /** When true, a drag calls `onClose` and leaves the sheet open. */
   isCloseGuarded?: boolean;
   hasCloseButton?: boolean;
   title: string;
@@ -51,13 +51,8 @@ export function Sheet({
   const fullTitle = titlePrefix ? `${titlePrefix.text} ${title}` : title;
   const titleStyle = fullTitle.length > LONG_TITLE_LENGTH && styles.longTitle;
   return (
-    <Overlay onDismiss={onClose}>
-      <SheetFrame
-        accessibilityLabel={fullTitle}
-        onClose={onClose}
-        hasTextInput={hasTextInput}
-        isCloseGuarded={isCloseGuarded}
-      >
+    <Overlay title={fullTitle} onDismiss={onClose} sheetOptions={{ onClose, isCloseGuarded, hasTextInput }}>
+      <SheetFrame accessibilityLabel={fullTitle} onClose={onClose}>
         <View style={styles.header}>
           <View style={styles.titles}>
             <AppText role="heading" variant="heading" numberOfLines={2} style={titleStyle}>

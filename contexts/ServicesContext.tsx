@@ -1,18 +1,16 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 
-import { createAppContainer, type AppContainer } from '@/services/createAppContainer';
-import type { Services } from '@/services/types';
+import type { AppContainer } from '@/services/createAppContainer';
 
 const ServicesContext = createContext<AppContainer | null>(null);
 
 interface ServicesProviderProps {
-  services: Services;
+  container: AppContainer;
   children: ReactNode;
 }
 
-export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
-  const [container] = useState(() => createAppContainer(services));
+export function ServicesProvider({ container, children }: ServicesProviderProps): ReactElement {
   return (
     <ServicesContext value={container}>
       <QueryClientProvider client={container.queryClient}>{children}</QueryClientProvider>

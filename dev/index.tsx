@@ -3,7 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { AppRoot } from '@/AppRoot';
+import { createAppRoot } from '@/AppRoot';
 
 import { createDevServices } from './createDevServices';
 import { readLaunchOptions } from './launchOptions';
@@ -17,4 +17,4 @@ globalThis.stoptimeFailures = launchOptions.failures;
 const services = createDevServices(launchOptions);
 services.orientation.setRotationAllowed(false);
 
-registerRootComponent(() => <AppRoot services={services} />);
+registerRootComponent(createAppRoot(services));

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 
 import { useGameSelector } from '@/contexts/GameContext';
 import { getRemainingMs } from '@/domain/clock';
-import { formatClockTime } from '@/domain/text/format';
+import { formatClockTime, formatPhase, formatSpokenTime } from '@/domain/text/format';
 
 import { useSubmitAction } from './useSubmitAction';
 
@@ -15,6 +15,8 @@ export interface ClockControl {
   isRunning: boolean;
   /** The accessible name of a control that calls `pressClock`. */
   label: string;
+  /** Its accessible value: the phase and the time. */
+  valueText: string;
   pressClock: () => void;
 }
 
@@ -22,8 +24,12 @@ export interface ClockControl {
 export function useClockControl(): ClockControl {
   const submitAction = useSubmitAction();
   const isRunning = useGameSelector(({ state }) => state.game.clockRunning);
+  const valueText = useGameSelector(
+    ({ state: { game }, nowMs }) =>
+      `${formatPhase(game)}, ${formatSpokenTime(getRemainingMs(game, nowMs), game.clockRunning)}`,
+  );
   const pressClock = useCallback(() => {
     submitAction({ type: isRunning ? 'stop_clock' : 'start_clock' });
   }, [isRunning, submitAction]);
-  return { isRunning, label: isRunning ? 'Stop clock' : 'Start clock', pressClock };
+  return { isRunning, label: isRunning ? 'Stop clock' : 'Start clock', valueText, pressClock };
 }

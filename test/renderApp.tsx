@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import type { GameState } from '@/domain/types';
+import { createAppContainer } from '@/services/createAppContainer';
 
 import type { TestGame } from './createTestGame';
 import { createTestDevice, type TestDevice } from './fakes/createTestDevice';
@@ -15,10 +16,11 @@ export async function waitForIdle() {
 
 /** Renders the real routes on `device`. */
 export async function launchApp(device: TestDevice, initialUrl = '/') {
+  const container = createAppContainer(device);
   renderRouter('./app', {
     initialUrl,
     wrapper: ({ children }: { children: ReactNode }) => (
-      <ServicesProvider services={device}>{children}</ServicesProvider>
+      <ServicesProvider container={container}>{children}</ServicesProvider>
     ),
   });
   await waitForIdle();

@@ -14,13 +14,14 @@ import { ClockText } from './ClockText';
 /** Starts and stops the clock from a sheet or dialog, which covers the main clock. */
 export function SmallClockButton(): ReactElement | null {
   const isVisible = useGameSelector(({ state }) => hasClock(state.game));
-  const { isRunning, label, pressClock } = useClockControl();
+  const { isRunning, label, valueText, pressClock } = useClockControl();
   if (!isVisible) return null;
 
   const color = isRunning ? 'running' : 'stopped';
   return (
     <Touchable
       aria-label={label}
+      aria-valuetext={valueText}
       onPress={pressClock}
       style={[styles.button, { borderColor: colors[color] }]}
     >

@@ -21,6 +21,13 @@ export function formatClockTime(remainingMs: number): string {
   return (Math.ceil(remainingMs / 100) / 10).toFixed(1);
 }
 
+/** For screen readers. A running time is given in minutes, so that ticks are not announced. */
+export function formatSpokenTime(remainingMs: number, isRunning: boolean): string {
+  return isRunning
+    ? `under ${Math.ceil(remainingMs / 60_000)} min left`
+    : `${formatCountdown(remainingMs)} left`;
+}
+
 /** `1st`, `2nd`, `3rd`, `OT`, `2OT`, … */
 export function formatPeriod(period: number): string {
   const overtimeNumber = period - REGULATION_PERIOD_COUNT;

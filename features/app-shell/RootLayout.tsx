@@ -40,6 +40,8 @@ export function RootLayout(): ReactElement {
               <Stack.Screen name="index" />
               {/* An edge swipe must not leave the game by accident. */}
               <Stack.Screen name="game/[id]" options={{ gestureEnabled: false }} />
+              {/* iOS swipes back from anywhere, which is also the motion that closes a revealed row. */}
+              <Stack.Screen name="history" options={{ fullScreenGestureEnabled: false }} />
             </Stack>
           </OverlayProvider>
         </ThemeProvider>

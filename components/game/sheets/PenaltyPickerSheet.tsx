@@ -11,6 +11,7 @@ import { getTeamName } from '@/domain/teams';
 import { formatPlayerNumber } from '@/domain/text/describeEvents';
 import { applyPlayerKey, createPlayerNumberInput } from '@/domain/text/playerNumberInput';
 import type { PenaltyType, Team } from '@/domain/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
@@ -33,6 +34,7 @@ export function PenaltyPickerSheet({ team, onClose }: PenaltyPickerSheetProps): 
   const [selectedType, setSelectedType] = useState<PenaltyType | null>(null);
   const hasSubmitted = useRef(false);
   const playerNumber = player.numbers[0] ?? null;
+  useAnnouncement(formatPlayerNumber(playerNumber));
 
   const toggleType = useCallback((penaltyType: PenaltyType) => {
     setSelectedType((current) => (current === penaltyType ? null : penaltyType));
@@ -65,11 +67,7 @@ export function PenaltyPickerSheet({ team, onClose }: PenaltyPickerSheetProps): 
             <AppText variant="label" color="textSecondary">
               Player (optional)
             </AppText>
-            <AppText
-              variant="number"
-              color={playerNumber === null ? 'textSecondary' : team}
-              aria-live="polite"
-            >
+            <AppText variant="number" color={playerNumber === null ? 'textSecondary' : team}>
               {formatPlayerNumber(playerNumber) || '–'}
             </AppText>
           </View>

@@ -40,7 +40,7 @@ function getClockAppearance({ status, clockRunning, currentPeriod }: Game): Cloc
 
 export function MainClock({ metrics }: { metrics: ScoreboardMetrics }): ReactElement {
   const controller = useGameController();
-  const { isRunning, label, pressClock } = useClockControl();
+  const { isRunning, label, valueText, pressClock } = useClockControl();
   const { color, icon, caption, isFinal } = useGameSelector(
     useShallow(({ state }) => getClockAppearance(state.game)),
   );
@@ -50,6 +50,7 @@ export function MainClock({ metrics }: { metrics: ScoreboardMetrics }): ReactEle
     <View style={styles.container}>
       <Touchable
         aria-label={isFinal ? 'Save the final' : label}
+        aria-valuetext={valueText}
         onPress={isFinal ? () => void controller.retryWrites() : pressClock}
         style={[styles.clock, { borderColor: colors[color], boxShadow: `0 0 18px ${colors[color]}30` }]}
         pressedStyle={styles.pressed}

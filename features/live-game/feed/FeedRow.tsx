@@ -78,8 +78,8 @@ const styles = StyleSheet.create({
   },
   icon: { width: 28, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   text: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  // The title gives way first, down to a stem, because the detail holds the player's number.
-  title: { flexShrink: 1000, minWidth: 32 },
-  detail: { flexShrink: 1 },
+  // The title is truncated first, because the detail holds the player's number.
+  title: { flexShrink: 1 },
+  detail: { maxWidth: '70%' },
   undone: { textDecorationLine: 'line-through' },
 });

@@ -9,7 +9,7 @@ import { useGameController, useGameSelector } from '@/contexts/GameContext';
 import { roundUpToSecond } from '@/domain/clock';
 import { findPlayEvent } from '@/domain/events';
 import { getEntryRemainingMs } from '@/domain/penalty-box/countdowns';
-import { formatCountdown } from '@/domain/text/format';
+import { formatCountdown, formatSpokenTime } from '@/domain/text/format';
 import type { Team } from '@/domain/types';
 import { colors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
@@ -26,6 +26,12 @@ export const PenaltyRow = memo(function PenaltyRow({ team, entryKey }: PenaltyRo
   const controller = useGameController();
   const setOverlay = useSetOverlay();
   const entry = useGameSelector(useShallow(({ state }) => describeEntry(state, team, entryKey)));
+  const valueText = useGameSelector(({ state, nowMs }) =>
+    formatSpokenTime(
+      getEntryRemainingMs(state, team, entryKey, nowMs),
+      state.game.clockRunning && entry?.isCounting === true,
+    ),
+  );
   if (!entry) return null;
   const { eventId } = entry;
 
@@ -38,6 +44,7 @@ export const PenaltyRow = memo(function PenaltyRow({ team, entryKey }: PenaltyRo
   return (
     <Touchable
       aria-label={entry.accessibilityLabel}
+      aria-valuetext={valueText}
       onPress={() => setOverlay({ kind: 'event_editor', eventId })}
       onLongPress={confirmUndo}
       longPressLabel="Undo penalty"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useGameSelector } from '@/contexts/GameContext';
@@ -35,7 +35,7 @@ export function EventFields({ form: { draft, updateDraft } }: { form: EventForm 
           options={teamOptions}
           value={draft.team}
           onChange={(team) => updateDraft({ team })}
-          style={styles.control}
+          style={getControlStyle(teamOptions.length)}
         />
         {periodOptions.length > 1 && (
           <SegmentedControl
@@ -43,7 +43,7 @@ export function EventFields({ form: { draft, updateDraft } }: { form: EventForm 
             options={periodOptions}
             value={draft.period}
             onChange={(period) => updateDraft({ period })}
-            style={styles.control}
+            style={getControlStyle(periodOptions.length)}
           />
         )}
       </View>
@@ -69,6 +69,11 @@ export function EventFields({ form: { draft, updateDraft } }: { form: EventForm 
       )}
     </>
   );
+}
+
+/** Without a `flexBasis`, Yoga measures each control at full width and reserves a second line. */
+function getControlStyle(optionCount: number): StyleProp<ViewStyle> {
+  return [styles.control, { flexBasis: optionCount * 56 + 6 }];
 }
 
 const styles = StyleSheet.create({

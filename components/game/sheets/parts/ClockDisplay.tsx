@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { ClockText } from '@/components/game/ClockText';
 import type { ClockInput } from '@/domain/text/clockInput';
 import { formatClockKeys } from '@/domain/text/parseClockTime';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 
@@ -21,19 +22,15 @@ interface ClockDisplayProps {
 
 /** The large time that the number pad edits, between its −1 and +1 buttons. */
 export function ClockDisplay({ input, isInvalid, onShift }: ClockDisplayProps): ReactElement {
+  const typedText = input ? formatClockKeys(input.keys) : '';
+  useAnnouncement(typedText);
   const color = isInvalid ? 'danger' : 'stopped';
   const textProps = { variant: 'score', color, style: styles.digits } as const;
   return (
     <View style={styles.row}>
       <StepButton label="−1" accessibilityLabel="Subtract 1 second" onPress={() => onShift(-STEP_MS)} />
       <View style={[styles.display, { borderColor: colors[color] }]}>
-        {input ? (
-          <AppText {...textProps} aria-live="polite">
-            {formatClockKeys(input.keys)}
-          </AppText>
-        ) : (
-          <ClockText {...textProps} />
-        )}
+        {input ? <AppText {...textProps}>{typedText}</AppText> : <ClockText {...textProps} />}
       </View>
       <StepButton label="+1" accessibilityLabel="Add 1 second" onPress={() => onShift(STEP_MS)} />
     </View>

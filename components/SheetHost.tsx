@@ -1,0 +1,79 @@
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+
+import type { SheetOptions } from '@/components/OverlayContext';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { colors } from '@/styles/colors';
+
+const SETTLE_ANIMATION = { mass: 1, stiffness: 900, damping: 56, overshootClamping: true };
+const CLOSE_ANIMATION = { duration: 140 };
+/** `CloseRequestType.SWIPE`, which the package does not export. */
+const SWIPE_CLOSE_REQUEST = 0;
+const NO_HEADER = <View />;
+
+interface SheetHostProps {
+  /** undefined while no sheet is open. */
+  options: SheetOptions | undefined;
+  /** True while another overlay is above the sheet. */
+  isCovered: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A transparent, full-height `ActionSheet` that is shown before it has content. ActionSheet needs
+ * several frames to measure and position itself; content that mounts inside it shows in the next one.
+ * It supplies the drag gesture, its coordination with scrolling, and keyboard avoidance.
+ */
+export function SheetHost({ options, isCovered, children }: SheetHostProps): ReactElement {
+  const sheetRef = useRef<ActionSheetRef>(null);
+  useLayoutEffect(() => sheetRef.current?.show(), []);
+
+  // ActionSheet's drag gesture keeps the callbacks of the first render, so both must be stable.
+  const handleClose = useStableCallback(() => {
+    // The close animation can outlast this host.
+    if (sheetRef.current !== null) options?.onClose();
+  });
+  const handleCloseRequest = useStableCallback((requestType: number) => {
+    // OverlayLayer handles the back button.
+    if (requestType !== SWIPE_CLOSE_REQUEST) return false;
+    if (options?.isCloseGuarded) options.onClose();
+    return !options?.isCloseGuarded;
+  });
+
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!options || isCovered}
+      style={[StyleSheet.absoluteFill, styles.host, options ? styles.open : styles.closed]}
+    >
+      <ActionSheet
+        ref={sheetRef}
+        isModal={false}
+        backgroundInteractionEnabled
+        gestureEnabled
+        closeOnPressBack={false}
+        keyboardHandlerEnabled={options?.hasTextInput ?? false}
+        disableElevation
+        drawUnderStatusBar={false}
+        overdrawEnabled={false}
+        useBottomSafeAreaPadding={false}
+        CustomHeaderComponent={NO_HEADER}
+        openAnimationConfig={SETTLE_ANIMATION}
+        closeAnimationConfig={CLOSE_ANIMATION}
+        containerStyle={options ? styles.container : { ...styles.container, ...styles.closed }}
+        onRequestClose={handleCloseRequest}
+        onClose={handleClose}
+      >
+        {children}
+      </ActionSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { zIndex: 0 },
+  open: { backgroundColor: colors.backdrop },
+  closed: { pointerEvents: 'none' },
+  container: { height: '100%', backgroundColor: 'transparent' },
+});
