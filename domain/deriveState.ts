@@ -1,7 +1,7 @@
 import { isOvertime } from './clock';
 import { appendEvent, applyChanges, countByTeam, listEvents } from './events';
 import { convertToPeriodTime, getPeriodSpans } from './gameTime';
-import { getPenaltyBox } from './penalty-box/getPenaltyBox';
+import { cachePenaltyBox, getPenaltyBox } from './penalty-box/getPenaltyBox';
 import type { PenaltyBox } from './penalty-box/types';
 import { getShootout } from './shootout';
 import type { Game, GameEvent, GameState, Penalty } from './types';
@@ -30,6 +30,7 @@ export function deriveState(state: GameState, nowMs: number): GameState {
   for (const [id, penaltyEnd] of penaltyEnds) {
     derived = appendEvent(derived, nowMs, { id, type: 'penalty_end', ...penaltyEnd });
   }
+  cachePenaltyBox(derived, box);
   return derived;
 }
 

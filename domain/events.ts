@@ -1,3 +1,4 @@
+import { memoize } from './memoize';
 import type { Game, GameEvent, GameEventType, GameState, Penalty, PeriodTime, PerTeam, Team } from './types';
 
 /** A goal, shot or penalty: the events that a scorekeeper enters and can correct. */
@@ -38,8 +39,10 @@ export function appendEvent(state: GameState, nowMs: number, fields: EventFields
 
 /** Returns `entity` itself when it already has every value in `changes`, so that no row is written. */
 export function applyChanges<Entity extends object>(entity: Entity, changes: Partial<Entity>): Entity {
-  const keys = Object.keys(changes) as (keyof Entity)[];
-  return keys.every((key) => entity[key] === changes[key]) ? entity : { ...entity, ...changes };
+  for (const key in changes) {
+    if (entity[key] !== changes[key]) return { ...entity, ...changes };
+  }
+  return entity;
 }
 
 export function updateEvent(state: GameState, eventId: string, changes: Partial<GameEvent>): GameState {
@@ -69,9 +72,17 @@ export function getPenalty(state: GameState, eventId: string): Penalty {
   return penalty;
 }
 
+const groupEventsByType = memoize((events: readonly GameEvent[]) => {
+  const groups: Partial<Record<GameEventType, GameEvent[]>> = {};
+  for (const event of events) {
+    if (!event.undone) (groups[event.type] ??= []).push(event);
+  }
+  return groups;
+});
+
 /** The events of `type` that are not undone, in `seq` order. */
-export function listEvents(state: GameState, type: GameEventType): GameEvent[] {
-  return state.events.filter((event) => event.type === type && !event.undone);
+export function listEvents(state: GameState, type: GameEventType): readonly GameEvent[] {
+  return groupEventsByType(state.events)[type] ?? [];
 }
 
 /** Negative when `first` is earlier in the game than `second`. */

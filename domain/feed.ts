@@ -1,7 +1,7 @@
-import { cacheByState } from './cacheByState';
+import { memoize } from './memoize';
 import { comparePeriodTimes, isPlayEvent } from './events';
 import { clampPeriodTime, getLatestTime } from './gameTime';
-import type { GameEvent, PeriodTime, PerTeam, Team } from './types';
+import type { GameEvent, GameState, PeriodTime, PerTeam, Team } from './types';
 
 export interface FeedItem {
   /** For consecutive clock adjustments, the last one. */
@@ -33,7 +33,7 @@ function continuesAdjustment(previous: GameEvent, event: GameEvent): boolean {
 }
 
 /** Newest first, by game time, so that a missed event appears where it happened. */
-export const getFeed = cacheByState((state): FeedItem[] => {
+export const getFeed = memoize((state: GameState): FeedItem[] => {
   const latestTime = getLatestTime(state);
   const items: FeedItem[] = [];
   for (const event of state.events.filter(isListed)) {

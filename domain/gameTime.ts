@@ -12,7 +12,7 @@ export interface PeriodSpan {
 }
 
 export function getPeriodEnd(state: GameState, period: number): GameEvent {
-  const periodEnd = state.events.find((event) => event.type === 'period_end' && event.period === period);
+  const periodEnd = listEvents(state, 'period_end').find((event) => event.period === period);
   if (!periodEnd) throw new Error(`Game ${state.game.id} has no period_end event for period ${period}`);
   return periodEnd;
 }

@@ -1,4 +1,4 @@
-import { cacheByState } from './cacheByState';
+import { memoize } from './memoize';
 import { countByTeam, listEvents } from './events';
 import { getPeriodSpans, isPeriodPlayed } from './gameTime';
 import { mapTeams } from './teams';
@@ -19,7 +19,7 @@ export interface PeriodStatistics {
   shots: PerTeam<number>;
 }
 
-export const getTeamStatistics = cacheByState((state): PerTeam<TeamStatistics> => {
+export const getTeamStatistics = memoize((state: GameState): PerTeam<TeamStatistics> => {
   const goalEvents = listEvents(state, 'goal');
   const goals = countByTeam(goalEvents);
   const plainShots = countByTeam(listEvents(state, 'shot'));

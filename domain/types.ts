@@ -128,6 +128,9 @@ export interface Penalty extends PenaltyDetails {
   releasedAtGameTimeMs: number | null;
 }
 
+/** A penalty without the values that are derived from the penalty box. */
+export type EnteredPenalty = Omit<Penalty, 'status' | 'remainingMs' | 'minorSegmentsLeft' | 'reducesSkaters'>;
+
 /** Immutable. An event or penalty that a command leaves unchanged keeps its object identity. */
 export interface GameState {
   game: Game;

@@ -1,20 +1,20 @@
 import { comparePeriodTimes } from '../events';
 import { getLatestGameTimeMs, getLatestTime } from '../gameTime';
-import type { GameState } from '../types';
+import type { GameEvent, GameState, Penalty } from '../types';
 
 /** Stores the clock's time in every event and release that is later than the clock. */
 export function moveEventsToClock(state: GameState): GameState {
   const latestTime = getLatestTime(state);
   const latestGameTimeMs = getLatestGameTimeMs(state);
+  const isEventLate = (event: GameEvent): boolean => comparePeriodTimes(event, latestTime) > 0;
+  const isReleaseLate = (penalty: Penalty): boolean => (penalty.releasedAtGameTimeMs ?? 0) > latestGameTimeMs;
+  if (!state.events.some(isEventLate) && !state.penalties.some(isReleaseLate)) return state;
+
   return {
     game: state.game,
-    events: state.events.map((event) =>
-      comparePeriodTimes(event, latestTime) > 0 ? { ...event, ...latestTime } : event,
-    ),
+    events: state.events.map((event) => (isEventLate(event) ? { ...event, ...latestTime } : event)),
     penalties: state.penalties.map((penalty) =>
-      (penalty.releasedAtGameTimeMs ?? 0) > latestGameTimeMs
-        ? { ...penalty, releasedAtGameTimeMs: latestGameTimeMs }
-        : penalty,
+      isReleaseLate(penalty) ? { ...penalty, releasedAtGameTimeMs: latestGameTimeMs } : penalty,
     ),
   };
 }

@@ -1,5 +1,5 @@
-import { cacheByState } from '../cacheByState';
-import { comparePeriodTimes } from '../events';
+import { memoize } from '../memoize';
+import { comparePeriodTimes, listEvents } from '../events';
 import { clampPeriodTime, convertToGameTimeMs, getLatestTime, getPeriodSpans } from '../gameTime';
 import type { GameEvent, GameState, PeriodTime } from '../types';
 import { computePenaltyBox } from './computePenaltyBox';
@@ -18,16 +18,25 @@ function getOrderRank({ event, time }: TimedEvent): number {
 /** The goals and penalties that are not undone, by game time and then by `seq`. */
 export function listGoalsAndPenalties(state: GameState): TimedEvent[] {
   const latestTime = getLatestTime(state);
-  return state.events
-    .filter((event) => (event.type === 'goal' || event.type === 'penalty') && !event.undone)
+  return [...listEvents(state, 'goal'), ...listEvents(state, 'penalty')]
     .map((event) => ({ event, time: clampPeriodTime(event, latestTime) }))
     .sort(
-      (left, right) => comparePeriodTimes(left.time, right.time) || getOrderRank(left) - getOrderRank(right),
+      (left, right) =>
+        comparePeriodTimes(left.time, right.time) ||
+        getOrderRank(left) - getOrderRank(right) ||
+        left.event.seq - right.event.seq,
     );
 }
 
+const boxCache = new WeakMap<GameState, PenaltyBox>();
+
+/** Saves a replay: `state` must differ from the state of `box` only in values that `deriveState` writes. */
+export function cachePenaltyBox(state: GameState, box: PenaltyBox): void {
+  boxCache.set(state, box);
+}
+
 /** The penalty box at the moment when the clock read `clockRemainingMs`. */
-export const getPenaltyBox = cacheByState((state): PenaltyBox => {
+export const getPenaltyBox = memoize((state: GameState): PenaltyBox => {
   const { game } = state;
   const spans = getPeriodSpans(state);
   const latestGameTimeMs = convertToGameTimeMs(spans, getLatestTime(state));
@@ -59,7 +68,7 @@ export const getPenaltyBox = cacheByState((state): PenaltyBox => {
     gameTimeMs: spans.reduce((total, span) => total + span.playedMs, 0),
     period: game.status === 'intermission' ? game.currentPeriod + 1 : game.currentPeriod,
   });
-});
+}, boxCache);
 
 export function findStoppage(state: GameState, eventId: string): CoincidentalStoppage | undefined {
   return getPenaltyBox(state).stoppages.find(({ eventIds }) => eventIds.includes(eventId));

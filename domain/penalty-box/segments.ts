@@ -1,4 +1,4 @@
-import type { Penalty, PenaltyType } from '../types';
+import type { EnteredPenalty, PenaltyType } from '../types';
 import type { PenaltyInput, Segment } from './types';
 
 const SEGMENT_KINDS: Record<PenaltyType, readonly Segment['kind'][]> = {
@@ -23,7 +23,7 @@ export function createSegments({ penalty, gameTimeMs }: PenaltyInput): Segment[]
 }
 
 /** A blank number matches no other penalty. */
-export function getPlayerKey({ team, playerNumber, eventId }: Penalty): string {
+export function getPlayerKey({ team, playerNumber, eventId }: EnteredPenalty): string {
   return `${team}:${playerNumber ?? eventId}`;
 }
 

@@ -1,7 +1,7 @@
 import type {
   CoincidentalChoice,
   GameFormat,
-  Penalty,
+  EnteredPenalty,
   PenaltyStatus,
   PerTeam,
   Strength,
@@ -21,13 +21,13 @@ export interface PenaltyInput {
   kind: 'penalty';
   gameTimeMs: number;
   period: number;
-  penalty: Penalty;
+  penalty: EnteredPenalty;
 }
 
 export interface ReleaseInput {
   kind: 'release';
   gameTimeMs: number;
-  penalty: Penalty;
+  penalty: EnteredPenalty;
 }
 
 export interface PenaltyBoxInput {
@@ -41,7 +41,7 @@ export interface PenaltyBoxInput {
 
 /** The unit that is served: a double minor has two segments, a game misconduct none. */
 export interface Segment {
-  penalty: Penalty;
+  penalty: EnteredPenalty;
   /** Segments with equal keys are served consecutively. */
   playerKey: string;
   kind: 'major' | 'minor' | 'misconduct';
@@ -80,8 +80,8 @@ export interface BoxEntry {
   key: string;
   team: Team;
   /** The penalty being served, or the first one to be served. */
-  penalty: Penalty;
-  followingPenalties: Penalty[];
+  penalty: EnteredPenalty;
+  followingPenalties: EnteredPenalty[];
   /** False while the player waits for a slot. */
   isRunning: boolean;
   isCoincidental: boolean;

@@ -2,7 +2,7 @@ import { getPenalty, type PlayEvent } from '../events';
 import { clampPeriodTime, getLatestTime } from '../gameTime';
 import { getInfraction } from '../infractions';
 import { getLeadingTeam, getScore, getTeamName } from '../teams';
-import type { Game, GameState, Penalty, Strength } from '../types';
+import type { Game, GameState, EnteredPenalty, Strength } from '../types';
 import { formatPeriod, formatPeriodTime, formatScore } from './format';
 
 export const STRENGTH_NAMES: Record<Strength, string> = {
@@ -21,12 +21,12 @@ export function joinWords(...words: string[]): string {
 }
 
 /** `#27`, or `The Wolves player`. Starts a sentence. */
-export function describePlayer(game: Game, { team, playerNumber }: Penalty): string {
+export function describePlayer(game: Game, { team, playerNumber }: EnteredPenalty): string {
   return formatPlayerNumber(playerNumber) || `The ${getTeamName(game, team)} player`;
 }
 
 /** `#27 Tripping`, or `Tripping`. */
-export function describePenalty({ playerNumber, infraction }: Penalty): string {
+export function describePenalty({ playerNumber, infraction }: EnteredPenalty): string {
   return joinWords(formatPlayerNumber(playerNumber), getInfraction(infraction).label);
 }
 

@@ -53,6 +53,7 @@ export function HistoryList({ games, footer, onEndReached }: HistoryListProps): 
       ListFooterComponent={footer}
       onEndReached={onEndReached}
       onScrollBeginDrag={() => setRevealedGameId(null)}
+      initialNumToRender={7}
       windowSize={7}
       indicatorStyle="white"
       contentContainerStyle={styles.content}

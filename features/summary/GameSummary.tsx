@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { Deferred } from '@/components/Deferred';
 import { EventEditorSheet } from '@/components/game/sheets/EventEditorSheet';
 import { navigateBack } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
@@ -37,10 +38,13 @@ export function GameSummary({ state }: { state: GameState }): ReactElement {
       <CorrectionButtons state={state} />
       <TeamComparison state={state} />
       <PeriodTable state={state} />
-      <GoalTimeline state={state} onEditEvent={setEditedEventId} />
-      <ShootoutAttempts state={state} />
-      <PenaltyList state={state} onEditEvent={setEditedEventId} />
-      <OtherEntries state={state} onEditEvent={setEditedEventId} />
+      <Deferred>
+        {' '}
+        <GoalTimeline state={state} onEditEvent={setEditedEventId} />
+        <ShootoutAttempts state={state} />
+        <PenaltyList state={state} onEditEvent={setEditedEventId} />
+        <OtherEntries state={state} onEditEvent={setEditedEventId} />
+      </Deferred>{' '}
       {editedEventId !== null && (
         <EventEditorSheet eventId={editedEventId} onClose={() => setEditedEventId(null)} />
       )}

@@ -13,26 +13,24 @@ import { FEED_ROW_HEIGHT, FeedRow } from './FeedRow';
 
 export function Feed(): ReactElement {
   // The score and the clock answer a tap first; the list follows in an interruptible render.
-  const state = useDeferredValue(useGameState());
-  return <FeedList state={state} />;
+  const state = useDeferredValue<GameState | null>(useGameState(), null);
+  return <Card style={styles.card}>{state && <FeedList state={state} />}</Card>;
 }
 
 const FeedList = memo(function FeedList({ state }: { state: GameState }): ReactElement {
   return (
-    <Card style={styles.card}>
-      <FlatList
-        aria-label="Game feed"
-        data={getFeed(state)}
-        keyExtractor={({ event }) => event.id}
-        renderItem={({ item }) => <FeedRow {...describeFeedItem(state, item)} />}
-        getItemLayout={(_, index) => ({ index, length: FEED_ROW_HEIGHT, offset: index * FEED_ROW_HEIGHT })}
-        initialNumToRender={7}
-        windowSize={3}
-        indicatorStyle="white"
-        contentContainerStyle={styles.content}
-        ListEmptyComponent={EmptyFeed}
-      />
-    </Card>
+    <FlatList
+      aria-label="Game feed"
+      data={getFeed(state)}
+      keyExtractor={({ event }) => event.id}
+      renderItem={({ item }) => <FeedRow {...describeFeedItem(state, item)} />}
+      getItemLayout={(_, index) => ({ index, length: FEED_ROW_HEIGHT, offset: index * FEED_ROW_HEIGHT })}
+      initialNumToRender={7}
+      windowSize={3}
+      indicatorStyle="white"
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={EmptyFeed}
+    />
   );
 });
 

@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { Deferred } from '@/components/Deferred';
 import { ConfirmActionDialog } from '@/components/game/ConfirmActionDialog';
 import { EditClockSheet } from '@/components/game/sheets/EditClockSheet';
 import { EventEditorSheet } from '@/components/game/sheets/EventEditorSheet';
@@ -26,7 +27,12 @@ export function LiveOverlays(): ReactElement | null {
     case 'missed_event':
       return <MissedEventSheet onClose={closeOverlay} />;
     case 'goal_entry':
-      return <GoalEntrySheet eventId={overlay.eventId} onClose={closeOverlay} />;
+      // The score answers the tap; the optional sheet follows.
+      return (
+        <Deferred>
+          <GoalEntrySheet eventId={overlay.eventId} onClose={closeOverlay} />
+        </Deferred>
+      );
     case 'event_editor':
       return <EventEditorSheet eventId={overlay.eventId} onClose={closeOverlay} />;
     case 'penalty_picker':

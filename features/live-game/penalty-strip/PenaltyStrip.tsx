@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -13,7 +13,8 @@ import { PenaltyRow } from './PenaltyRow';
 
 const ROW_GAP = spacing.xs;
 /** Half a row shows that an overfull box scrolls. */
-const MAXIMUM_STRIP_HEIGHT = 3.5 * (sizes.touchTarget + ROW_GAP);
+const VISIBLE_ROW_COUNT = 3.5;
+const MAXIMUM_STRIP_HEIGHT = VISIBLE_ROW_COUNT * (sizes.touchTarget + ROW_GAP);
 
 /** Running penalties first, so that they stay in view when the box is overfull. */
 function listEntryKeys(state: GameState, team: Team): string[] {
@@ -34,6 +35,7 @@ export function PenaltyStrip(): ReactElement {
 
 export function PenaltyColumn({ team }: { team: Team }): ReactElement {
   const entryKeys = useGameSelector(useShallow(({ state }) => listEntryKeys(state, team)));
+  const rowLimit = useDeferredValue(Infinity, Math.ceil(VISIBLE_ROW_COUNT));
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -41,7 +43,7 @@ export function PenaltyColumn({ team }: { team: Team }): ReactElement {
       style={styles.column}
       contentContainerStyle={styles.rows}
     >
-      {entryKeys.map((entryKey) => (
+      {entryKeys.slice(0, rowLimit).map((entryKey) => (
         <PenaltyRow key={entryKey} team={team} entryKey={entryKey} />
       ))}
       {entryKeys.length === 0 && (
