@@ -48,7 +48,7 @@ export function ConfirmDialog({
   const cancelAction: DialogAction = { label: cancelLabel, tone: 'secondary', onPress: onCancel };
 
   return (
-    <Overlay title={title} onDismiss={onCancel}>
+    <Overlay onDismiss={onCancel}>
       <Animated.View entering={FADE_IN} style={[styles.backdrop, { paddingVertical }]}>
         <Pressable
           aria-hidden

@@ -1,16 +1,18 @@
-import { use, useId, useLayoutEffect, type ReactNode } from 'react';
+import { use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { useOverlayActions, type SheetOptions } from '@/components/OverlayContext';
 import { OverlayLayer } from '@/components/OverlayLayer';
 import { GameContext } from '@/contexts/GameContext';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useStableCallback } from '@/hooks/useStableCallback';
+
+type ContentStore = StoreApi<{ children: ReactNode }>;
 
 interface OverlayProps {
-  /** Announced to screen readers. */
-  title: string;
   /** Called by Android's back button and by VoiceOver's escape gesture. */
   onDismiss: () => void;
-  /** Present for a sheet, and absent for a dialog. */
+  /** Present for a sheet, and absent for a dialog. A new identity re-renders the sheet's host. */
   sheetOptions?: SheetOptions;
   children: ReactNode;
 }
@@ -19,22 +21,32 @@ interface OverlayProps {
  * A portal into `OverlayProvider`. `children` see the contexts above that provider and `GameContext`,
  * and no other context of the screen that renders the overlay.
  */
-export function Overlay({ title, onDismiss, sheetOptions, children }: OverlayProps): null {
-  useAnnouncement(title);
+export function Overlay({ onDismiss, sheetOptions, children }: OverlayProps): null {
   const id = useId();
   const controller = use(GameContext);
   const { setOverlay, removeOverlay } = useOverlayActions();
+  const dismissOverlay = useStableCallback(onDismiss);
+  // New children pass through a store, so that a key press does not re-render the provider.
+  const [contentStore] = useState<ContentStore>(() => createStore(() => ({ children })));
+
+  useLayoutEffect(() => contentStore.setState({ children }), [contentStore, children]);
 
   useLayoutEffect(() => {
     const content = (
       <GameContext key={id} value={controller}>
-        <OverlayLayer onDismiss={onDismiss}>{children}</OverlayLayer>
+        <OverlayLayer onDismiss={dismissOverlay}>
+          <OverlayContent store={contentStore} />
+        </OverlayLayer>
       </GameContext>
     );
     setOverlay(id, { content, sheetOptions });
-  }, [id, controller, onDismiss, sheetOptions, children, setOverlay]);
+  }, [id, controller, dismissOverlay, contentStore, sheetOptions, setOverlay]);
 
   useLayoutEffect(() => () => removeOverlay(id), [id, removeOverlay]);
 
   return null;
+}
+
+function OverlayContent({ store }: { store: ContentStore }): ReactNode {
+  return useStore(store).children;
 }

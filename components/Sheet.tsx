@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Overlay } from '@/components/Overlay';
 import { SheetFrame } from '@/components/SheetFrame';
 import type { Team } from '@/domain/types';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing } from '@/styles/layout';
 
 const LONG_TITLE_LENGTH = 24;
@@ -50,8 +51,13 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const fullTitle = titlePrefix ? `${titlePrefix.text} ${title}` : title;
   const titleStyle = fullTitle.length > LONG_TITLE_LENGTH && styles.longTitle;
+  const closeSheet = useStableCallback(onClose);
+  const sheetOptions = useMemo(
+    () => ({ onClose: closeSheet, isCloseGuarded, hasTextInput }),
+    [closeSheet, isCloseGuarded, hasTextInput],
+  );
   return (
-    <Overlay title={fullTitle} onDismiss={onClose} sheetOptions={{ onClose, isCloseGuarded, hasTextInput }}>
+    <Overlay onDismiss={onClose} sheetOptions={sheetOptions}>
       <SheetFrame accessibilityLabel={fullTitle} onClose={onClose}>
         <View style={styles.header}>
           <View style={styles.titles}>

@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
   host: { zIndex: 0 },
   open: { backgroundColor: colors.backdrop },
   closed: { pointerEvents: 'none' },
-  container: { height: '100%', backgroundColor: 'transparent' },
+  // At 100% the open position is 0, which ActionSheet treats as unset when it returns from a refused drag.
+  container: { height: '99.5%', backgroundColor: 'transparent' },
 });

@@ -79,18 +79,37 @@ test('a double tap on an infraction adds one penalty', async ({ page }) => {
   await expect(page.getByLabel('Wolves penalty minutes: 2')).toBeVisible();
 });
 
-test('a tap right after the picker closes does not reach the Goal button behind it', async ({ page }) => {
+/** Opens the picker with timers paused. Returns the centre of the Shot button that an infraction now covers. */
+async function openPickerOverShot(page: Page) {
   await page.clock.install();
   await page.goto('/game/sample?seed=new');
+  const box = (await getButton(page, 'Shot for Wolves').boundingBox())!;
   await clickButtons(page, 'Penalty for Wolves', '4');
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
 
-  await clickButtons(page, /^Hooking/);
-  await getButton(page, 'Goal for Wolves').tap({ force: true });
+test('the second tap of a double tap on an infraction does not reach the button behind it', async ({
+  page,
+}) => {
+  const { x, y } = await openPickerOverShot(page);
+
+  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(x, y);
   await page.clock.resume();
 
-  await expect(getButton(page, 'Wolves #4 Hooking, in the box')).toBeVisible();
-  await expect(page.getByLabel('Wolves score: 0')).toBeVisible();
+  await expect(page.getByLabel('Wolves penalty minutes: 2')).toBeVisible();
+  await expect(page.getByLabel('Wolves shots: 0')).toBeVisible();
+});
+
+test('a tap on the clock works right after the picker closes', async ({ page }) => {
+  const { x, y } = await openPickerOverShot(page);
+
+  await page.touchscreen.tap(x, y);
+  await getButton(page, 'Start clock').tap({ force: true });
+  await page.clock.resume();
+
+  await expect(getButton(page, 'Stop clock')).toBeVisible();
 });
 
 test('dragging Goal entry away keeps the typed scorer', async ({ page }) => {
