@@ -72,7 +72,7 @@ export function SheetHost({ options, isCovered, children }: SheetHostProps): Rea
 }
 
 const styles = StyleSheet.create({
-  host: { zIndex: 0 },
+  host: { zIndex: 0, overflow: 'hidden' },
   open: { backgroundColor: colors.backdrop },
   closed: { pointerEvents: 'none' },
   // At 100% the open position is 0, which ActionSheet treats as unset when it returns from a refused drag.
