@@ -4,8 +4,6 @@ import type { Toast, ToastStore } from '@/services/ToastStore';
 
 import { useServices } from './ServicesContext';
 
-export type { Toast };
-
 export function useCurrentToast(): Toast | null {
   return useStore(useServices().toasts.snapshots);
 }

@@ -1,4 +1,5 @@
-import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/setup/settings';
+import { DEFAULT_SETTINGS } from '@/domain/setup/settings';
+import { settingsSchema } from '@/domain/setup/settingsSchema';
 import type { Game, GameState, Settings } from '@/domain/types';
 
 import type { GameChange, GamePageRequest, GameStore } from './GameStore';

@@ -3,7 +3,7 @@ import type { Game, GameEvent, Penalty, Settings } from '@/domain/types';
 import type { SqlConnection, SqlValue } from './SqlConnection';
 
 /** Column names equal field names. SQLite has no boolean type, so those columns are listed. */
-export interface Table<Entity> {
+interface Table<Entity> {
   name: string;
   booleanColumns: readonly (keyof Entity & string)[];
 }

@@ -48,8 +48,8 @@ export function applyCommand(state: GameState, command: GameCommand): CommandRes
 function applyToAdvancedState(advanced: GameState, command: GameCommand): GameState {
   const { nowMs, type } = command;
   // While the clock is stopped, adjustments leave stored timestamps alone, so that they can cancel out.
-  const defersMoves = (type === 'adjust_clock' || type === 'set_clock') && !advanced.game.clockRunning;
-  const storeMoves = (state: GameState): GameState => (defersMoves ? state : moveEventsToClock(state));
+  const shouldDeferMoves = (type === 'adjust_clock' || type === 'set_clock') && !advanced.game.clockRunning;
+  const storeMoves = (state: GameState): GameState => (shouldDeferMoves ? state : moveEventsToClock(state));
 
   const before = storeMoves(synchronizeClock(advanced, nowMs));
   const after = executeCommand(before, command);

@@ -3,7 +3,7 @@ import { comparePeriodTimes, isPlayEvent, listEvents } from './events';
 import type { GameEvent, GameState, PeriodTime } from './types';
 
 /** One period's interval of game time, the playing time since the opening faceoff. */
-export interface PeriodSpan {
+interface PeriodSpan {
   period: number;
   startMs: number;
   lengthMs: number;
@@ -30,6 +30,11 @@ export function getLatestTime(state: GameState, period = state.game.currentPerio
 /** The time at which an event counts: added clock time that passes an event moves it to `latestTime`. */
 export function clampPeriodTime(time: PeriodTime, latestTime: PeriodTime): PeriodTime {
   return comparePeriodTimes(time, latestTime) > 0 ? latestTime : time;
+}
+
+/** The timestamp of `event`, clamped to the clock. */
+export function getEventTime(state: GameState, event: PeriodTime): PeriodTime {
+  return clampPeriodTime(event, getLatestTime(state));
 }
 
 export function getPeriodSpans(state: GameState): PeriodSpan[] {

@@ -4,7 +4,7 @@ import type { GameEvent, GameState, PerTeam, Team } from './types';
 
 export const SHOOTOUT_ROUND_COUNT = 3;
 
-export interface Shootout {
+interface Shootout {
   attempts: PerTeam<GameEvent[]>;
   goals: PerTeam<number>;
   lastAttempt: GameEvent | null;

@@ -13,7 +13,7 @@ export interface TeamStatistics {
   powerPlayGoals: number;
 }
 
-export interface PeriodStatistics {
+interface PeriodStatistics {
   period: number;
   goals: PerTeam<number>;
   shots: PerTeam<number>;

@@ -11,7 +11,7 @@ export function useClockText(): string {
   return useGameSelector(({ state, nowMs }) => formatClockTime(getRemainingMs(state.game, nowMs)));
 }
 
-export interface ClockControl {
+interface ClockControl {
   isRunning: boolean;
   /** The accessible name of a control that calls `pressClock`. */
   label: string;

@@ -94,6 +94,7 @@ export class GameController {
   async retryWrites(): Promise<void> {
     const commands = new Set(this.failedCommands.listCommands());
     let state = this.getSavedState();
+    // Not `waitForWrites`: with no pending write, this method must finish before the toast is hidden.
     while (this.pendingWrites.length > 0) await this.writeLoop;
     if (this.isSuspended || state !== this.getSavedState()) {
       // The commands precede what was saved meanwhile, so they cannot be applied any more.

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { GameStore } from '@/database/GameStore';
-import { DEFAULT_SETTINGS, settingsSchema } from '@/domain/setup/settings';
+import { DEFAULT_SETTINGS } from '@/domain/setup/settings';
+import { settingsSchema } from '@/domain/setup/settingsSchema';
 import type { Settings } from '@/domain/types';
 
 import { SAVE_FAILURE_TOAST_ID, showSaveFailure } from './saveFailure';

@@ -1,4 +1,5 @@
-import type { FormatErrors, FormatValues } from '@/domain/setup/settings';
+import type { FormatValues } from '@/domain/setup/settings';
+import type { FormatErrors } from '@/domain/setup/settingsSchema';
 
 /** The state and the change handlers of the format inputs. */
 export interface FormatEditor {

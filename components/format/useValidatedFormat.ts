@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { applyFormatChanges } from '@/domain/setup/applyFormatChanges';
-import { getFormatErrors, type FormatErrors, type FormatValues } from '@/domain/setup/settings';
+import type { FormatValues } from '@/domain/setup/settings';
+import { getFormatErrors, type FormatErrors } from '@/domain/setup/settingsSchema';
 
 import type { FormatEditor } from './types';
 

@@ -1,38 +1,38 @@
 import { z } from 'zod';
 
-const team = z.enum(['home', 'away']);
+const teamSchema = z.enum(['home', 'away']);
 /** Only compared, never read: a value of any shape is at worst a mismatch. */
-const expectedValue = z.unknown().optional();
-const playerNumber = z.number().nullable().default(null);
-const time = { period: z.number(), clockSec: z.number() };
+const expectedValueSchema = z.unknown().optional();
+const playerNumberSchema = z.number().nullable().default(null);
+const timeShape = { period: z.number(), clockSec: z.number() };
 
 const eventSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('shot'), ...time, team }),
+  z.object({ type: z.literal('shot'), ...timeShape, team: teamSchema }),
   z.object({
     type: z.literal('goal'),
-    ...time,
-    team,
-    scorer: playerNumber,
-    assist1: playerNumber,
-    assist2: playerNumber,
+    ...timeShape,
+    team: teamSchema,
+    scorer: playerNumberSchema,
+    assist1: playerNumberSchema,
+    assist2: playerNumberSchema,
     penaltyShot: z.boolean().nullish().transform(Boolean),
-    expectedStrength: expectedValue,
+    expectedStrength: expectedValueSchema,
   }),
   z.object({
     type: z.literal('penalty'),
-    ...time,
-    team,
+    ...timeShape,
+    team: teamSchema,
     penaltyType: z.enum(['minor', 'double_minor', 'major', 'misconduct', 'game_misconduct']),
-    playerNumber,
+    playerNumber: playerNumberSchema,
   }),
-  z.object({ type: z.literal('adjust_clock'), ...time, deltaSec: z.number() }),
-  z.object({ type: z.literal('undo_goal'), ...time, team }),
-  z.object({ type: z.literal('shootout_attempt'), team, scored: z.boolean() }),
+  z.object({ type: z.literal('adjust_clock'), ...timeShape, deltaSec: z.number() }),
+  z.object({ type: z.literal('undo_goal'), ...timeShape, team: teamSchema }),
+  z.object({ type: z.literal('shootout_attempt'), team: teamSchema, scored: z.boolean() }),
   z.object({
     type: z.literal('faceoff'),
-    ...time,
-    expectedSkaterCounts: expectedValue,
-    expectedPenaltySec: expectedValue,
+    ...timeShape,
+    expectedSkaterCounts: expectedValueSchema,
+    expectedPenaltySec: expectedValueSchema,
   }),
 ]);
 

@@ -1,5 +1,5 @@
 import { findLatestEvent, findPlayEvent } from '@/domain/events';
-import { clampPeriodTime, getLatestTime } from '@/domain/gameTime';
+import { getEventTime } from '@/domain/gameTime';
 import { getPenaltyBox } from '@/domain/penalty-box/getPenaltyBox';
 import { getTeamStatistics } from '@/domain/statistics';
 import { getScore, mapTeams } from '@/domain/teams';
@@ -24,7 +24,7 @@ export interface Observation {
 }
 
 /** A tied game with repeated overtime never ends, so running the clock out stops after this period. */
-const MAXIMUM_PERIOD = 12;
+const MAX_PERIOD = 12;
 
 export function replayRecord(record: GameRecord): Observation {
   const game = new ScriptedGame(record.format, record.id, 0);
@@ -32,7 +32,7 @@ export function replayRecord(record: GameRecord): Observation {
   const goalStrengths: (Strength | null)[] = [];
 
   for (const [index, event] of record.events.entries()) {
-    if (event.type === 'shootout_attempt') game.runClockTo(MAXIMUM_PERIOD, 0);
+    if (event.type === 'shootout_attempt') game.runClockTo(MAX_PERIOD, 0);
     else game.runClockTo(event.period, event.clockSec * 1000);
     enterEvent(game, event);
 
@@ -43,7 +43,7 @@ export function replayRecord(record: GameRecord): Observation {
       answerCoincidentalPrompts(game, record.coincidentalChoice);
     }
   }
-  game.runClockTo(MAXIMUM_PERIOD, 0);
+  game.runClockTo(MAX_PERIOD, 0);
 
   const statistics = getTeamStatistics(game.state);
   return {
@@ -66,7 +66,7 @@ function enterEvent(game: ScriptedGame, event: RecordEvent): void {
 
   // With an explicit time, an event at 0:00 or after the final goes in as a missed event.
   const recordedTime = { period: event.period, clockMs: event.clockSec * 1000 };
-  const time = clampPeriodTime(recordedTime, getLatestTime(game.state));
+  const time = getEventTime(game.state, recordedTime);
   switch (event.type) {
     case 'shot':
       game.applyAction({ type: 'add_shot', team: event.team, time });

@@ -18,20 +18,26 @@ export function getPenaltyLength(
   };
 }
 
-function getShotTime(state: GameState, missedTime: PeriodTime | undefined): PeriodTime {
+function getShotOrGoalTime(state: GameState, missedTime: PeriodTime | undefined): PeriodTime {
   if (missedTime) return validateEventTime(state, missedTime);
   if (state.game.status !== 'live') throw new CommandRejection('The period is over. Use Add missed event.');
   return getLatestTime(state);
 }
 
 export function addShot(state: GameState, { nowMs, eventId, team, time }: CommandOf<'add_shot'>): GameState {
-  return appendEvent(state, nowMs, { id: eventId, type: 'shot', team, ...getShotTime(state, time) });
+  return appendEvent(state, nowMs, { id: eventId, type: 'shot', team, ...getShotOrGoalTime(state, time) });
 }
 
 export function addGoal(state: GameState, command: CommandOf<'add_goal'>): GameState {
   const { nowMs, eventId, team, time, goal = {} } = command;
   validateGoalDetails(goal);
-  return appendEvent(state, nowMs, { id: eventId, type: 'goal', team, ...getShotTime(state, time), ...goal });
+  return appendEvent(state, nowMs, {
+    id: eventId,
+    type: 'goal',
+    team,
+    ...getShotOrGoalTime(state, time),
+    ...goal,
+  });
 }
 
 export function addPenalty(state: GameState, command: CommandOf<'add_penalty'>): GameState {

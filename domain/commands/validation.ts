@@ -4,7 +4,7 @@ import { getLatestTime } from '../gameTime';
 import { formatCountdown, formatPeriodName } from '../text/format';
 import type { GameState, GoalDetails, PeriodTime } from '../types';
 
-const MAXIMUM_PLAYER_NUMBER = 99;
+const MAX_PLAYER_NUMBER = 99;
 
 /** Returns `time` rounded up to a whole second. */
 export function validateEventTime(state: GameState, time: PeriodTime): PeriodTime {
@@ -28,8 +28,8 @@ export function validateEventTime(state: GameState, time: PeriodTime): PeriodTim
 
 export function validatePlayerNumber(playerNumber: number | null): void {
   if (playerNumber === null) return;
-  if (!Number.isInteger(playerNumber) || playerNumber < 0 || playerNumber > MAXIMUM_PLAYER_NUMBER) {
-    throw new CommandRejection(`Player numbers go from 0 to ${MAXIMUM_PLAYER_NUMBER}.`);
+  if (!Number.isInteger(playerNumber) || playerNumber < 0 || playerNumber > MAX_PLAYER_NUMBER) {
+    throw new CommandRejection(`Player numbers go from 0 to ${MAX_PLAYER_NUMBER}.`);
   }
 }
 

@@ -5,7 +5,7 @@ import type { CoincidentalStoppage, PenaltyInput, Segment } from './types';
 
 const CANCELLABLE_KINDS = ['major', 'minor'] as const;
 
-export interface Assessment {
+interface Assessment {
   segments: Segment[];
   stoppage: CoincidentalStoppage | null;
 }

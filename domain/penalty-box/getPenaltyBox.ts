@@ -5,7 +5,7 @@ import type { GameEvent, GameState, PeriodTime } from '../types';
 import { computePenaltyBox } from './computePenaltyBox';
 import type { CoincidentalStoppage, GoalInput, PenaltyBox, PenaltyInput, ReleaseInput } from './types';
 
-export interface TimedEvent {
+interface TimedEvent {
   event: GameEvent;
   time: PeriodTime;
 }
@@ -30,7 +30,7 @@ export function listGoalsAndPenalties(state: GameState): TimedEvent[] {
 
 const boxCache = new WeakMap<GameState, PenaltyBox>();
 
-/** Saves a replay: `state` must differ from the state of `box` only in values that `deriveState` writes. */
+/** Avoids a recomputation. `state` may differ from the input of `box` only in what `deriveState` writes. */
 export function cachePenaltyBox(state: GameState, box: PenaltyBox): void {
   boxCache.set(state, box);
 }

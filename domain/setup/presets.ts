@@ -2,7 +2,7 @@ import { applyFormatChanges } from './applyFormatChanges';
 import { createGameFormat, STANDARD_LEAGUE_RULES, type FormatValues } from './settings';
 
 export const PRESET_NAMES = ['Standard', 'Youth', 'Pro', 'Playoff'] as const;
-export type PresetName = (typeof PRESET_NAMES)[number];
+type PresetName = (typeof PRESET_NAMES)[number];
 
 /** The differences from `STANDARD_LEAGUE_RULES`. */
 function getPresetChanges(presetName: PresetName, periodMin: number): Partial<FormatValues> {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { GameSetup, PerTeam } from '../types';
-import { createGameFormat, formatSchema, type FormatValues } from './settings';
+import { createGameFormat, type FormatValues } from './settings';
+import { formatSchema } from './settingsSchema';
 import { isValidCode, MAX_CODE_LENGTH, normalizeCode, type TeamInput } from './teamCodes';
 import { countGraphemes, isSameName, MAX_NAME_LENGTH, normalizeText } from './teamNames';
 

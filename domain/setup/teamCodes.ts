@@ -3,7 +3,7 @@ import type { PerTeam, Team } from '../types';
 import { normalizeText } from './teamNames';
 
 export const MAX_CODE_LENGTH = 4;
-export const FALLBACK_CODES: PerTeam<string> = { home: 'HOME', away: 'AWAY' };
+const FALLBACK_CODES: PerTeam<string> = { home: 'HOME', away: 'AWAY' };
 
 const PREFIX_LENGTH = 3;
 const LETTER = /\p{L}\p{M}*/gu;
@@ -48,7 +48,7 @@ function createLongCode(name: string, opponentName: string, team: Team): string 
 }
 
 /** Recomputes each `generated` code so that it differs from the opponent's code. */
-export function fillTeamCodes(inputs: PerTeam<TeamInput>): PerTeam<TeamInput> {
+function fillTeamCodes(inputs: PerTeam<TeamInput>): PerTeam<TeamInput> {
   const shortCodes = mapTeams((team) => {
     const { name, code, codeSource } = inputs[team];
     return codeSource === 'generated' ? createShortCode(name, team) : normalizeCode(code);

@@ -1,6 +1,6 @@
 import { createClockTimeSchema, formatClockKeys } from './parseClockTime';
 
-const MAXIMUM_KEY_COUNT = 4;
+const MAX_KEY_COUNT = 4;
 const COMPLETE_TENTHS_PATTERN = /\.\d$/;
 const unboundedSchema = createClockTimeSchema(0, 100 * 60_000);
 
@@ -27,10 +27,10 @@ export function applyClockKey(input: ClockInput, key: string): ClockInput {
   const previousKeys = input.isAppending ? input.keys : '';
   if (key === '.' && previousKeys.includes('.')) return input;
   const keys = previousKeys + key;
-  return { keys, isAppending: keys.length < MAXIMUM_KEY_COUNT && !COMPLETE_TENTHS_PATTERN.test(keys) };
+  return { keys, isAppending: keys.length < MAX_KEY_COUNT && !COMPLETE_TENTHS_PATTERN.test(keys) };
 }
 
-/** The time in ms, whatever its range, or null when the keys spell no time. */
+/** The time in ms, whatever its range, or null when `keys` is not a valid time. */
 export function parseClockInput({ keys }: ClockInput): number | null {
   return unboundedSchema.safeParse(formatClockKeys(keys)).data ?? null;
 }
@@ -40,7 +40,7 @@ export function findClockInputError({ keys }: ClockInput, range: ClockRange): st
   return result.error?.issues[0]?.message ?? null;
 }
 
-/** Adds `deltaMs` within `range`. An input that spells no time stays as it is. */
+/** Adds `deltaMs` within `range`. An `input` that is not a valid time keeps its `keys`. */
 export function shiftClockInput(
   input: ClockInput,
   deltaMs: number,

@@ -62,13 +62,13 @@ function listGoalLines(state: GameState): string[] {
 
 function describeTeamStatistics(state: GameState, team: Team): string {
   const { goals, shots, penaltySec, powerPlayGoals } = getTeamStatistics(state)[team];
-  const figures = [
+  const statisticTexts = [
     formatCount(shots, 'shot'),
     shots > 0 ? `${formatShootingPercentage(goals, shots)} shooting` : '',
     `${formatPenaltyMinutes(penaltySec)} penalty min`,
     powerPlayGoals > 0 ? formatCount(powerPlayGoals, 'power-play goal') : '',
   ];
-  return `${formatName(state.game, team)}: ${figures.filter(Boolean).join(', ')}`;
+  return `${formatName(state.game, team)}: ${statisticTexts.filter(Boolean).join(', ')}`;
 }
 
 /** A final game as plain text. It has no markup and no columns, since chat apps keep neither. */

@@ -51,12 +51,13 @@ export function describeTotalChanges(before: GameState, after: GameState): strin
 
   return TEAMS.flatMap((team) => {
     const name = getTeamName(after.game, team);
-    const [from, to] = [getTeamStatistics(before)[team], getTeamStatistics(after)[team]];
-    if (from.shots !== to.shots) return `${name} shots go from ${from.shots} to ${to.shots}.`;
-    if (from.penaltySec === to.penaltySec) return [];
+    const [totalsBefore, totalsAfter] = [getTeamStatistics(before)[team], getTeamStatistics(after)[team]];
+    if (totalsBefore.shots !== totalsAfter.shots)
+      return `${name} shots go from ${totalsBefore.shots} to ${totalsAfter.shots}.`;
+    if (totalsBefore.penaltySec === totalsAfter.penaltySec) return [];
     const [minutesBefore, minutesAfter] = [
-      formatPenaltyMinutes(from.penaltySec),
-      formatPenaltyMinutes(to.penaltySec),
+      formatPenaltyMinutes(totalsBefore.penaltySec),
+      formatPenaltyMinutes(totalsAfter.penaltySec),
     ];
     return `${name} penalty minutes go from ${minutesBefore} to ${minutesAfter}.`;
   });

@@ -1,5 +1,5 @@
 import { getPenalty, type PlayEvent } from '../events';
-import { clampPeriodTime, getLatestTime } from '../gameTime';
+import { getEventTime } from '../gameTime';
 import { getPenaltyBox } from '../penalty-box/getPenaltyBox';
 import { getPlayerKey } from '../penalty-box/segments';
 import type { Game, GameState } from '../types';
@@ -28,7 +28,7 @@ export function describeGoalEffect(state: GameState, eventId: string): string {
 
 /** `2nd 13:14 · in the box`, `2nd 15:02 · power play`, `1st 4:10 · undone`. */
 export function describeEventStatus(state: GameState, event: PlayEvent): string {
-  const time = formatPeriodTime(clampPeriodTime(event, getLatestTime(state)));
+  const time = formatPeriodTime(getEventTime(state, event));
   if (event.undone) return `${time} · undone`;
   if (event.type === 'penalty')
     return `${time} · ${PENALTY_STATUS_NAMES[getPenalty(state, event.id).status]}`;

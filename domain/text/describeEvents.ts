@@ -1,5 +1,5 @@
 import { getPenalty, type PlayEvent } from '../events';
-import { clampPeriodTime, getLatestTime } from '../gameTime';
+import { getEventTime } from '../gameTime';
 import { getInfraction } from '../infractions';
 import { getLeadingTeam, getScore, getTeamName } from '../teams';
 import type { Game, GameState, EnteredPenalty, Strength } from '../types';
@@ -36,7 +36,7 @@ export function describeEvent(state: GameState, event: PlayEvent): string {
     event.type === 'penalty'
       ? describePenalty(getPenalty(state, event.id))
       : joinWords(event.type, event.scorer === null ? '' : `by #${event.scorer}`);
-  const time = formatPeriodTime(clampPeriodTime(event, getLatestTime(state)));
+  const time = formatPeriodTime(getEventTime(state, event));
   return `${getTeamName(state.game, event.team)} ${subject} at ${time}`;
 }
 
@@ -45,8 +45,8 @@ export function describeResult(game: Game): string {
   const score = getScore(game);
   const winner = getLeadingTeam(score);
   if (!winner) return `a ${formatScore(score)} tie`;
-  const margin = `${Math.max(score.home, score.away)}–${Math.min(score.home, score.away)}`;
+  const winnerFirstScore = `${Math.max(score.home, score.away)}–${Math.min(score.home, score.away)}`;
   const overtime = game.result === 'ot' ? `in ${formatPeriod(game.currentPeriod)}` : '';
   const shootout = game.result === 'shootout' ? 'in a shootout' : '';
-  return joinWords(getTeamName(game, winner), 'win', margin, overtime, shootout);
+  return joinWords(getTeamName(game, winner), 'win', winnerFirstScore, overtime, shootout);
 }

@@ -5,7 +5,7 @@ import { formatClockTime } from './format';
 const CLOCK_TIME_PATTERN = /^(?:(\d{1,2}):(\d{1,2})|(\d{0,2})(?:\.(\d?))?)$/;
 
 /**
- * The text that number pad keys spell, filled from the right as on a scoreboard console:
+ * Formats number pad `keys` as a time, filled from the right as on a scoreboard console:
  * `1241` is `12:41`, `45` is `0:45`, and `1.5` stays `1.5`.
  */
 export function formatClockKeys(keys: string): string {

@@ -3,7 +3,8 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import type { FormatEditor } from '@/components/format/types';
 import { applyFormatChanges } from '@/domain/setup/applyFormatChanges';
-import { getFormatErrors, type FormatValues } from '@/domain/setup/settings';
+import type { FormatValues } from '@/domain/setup/settings';
+import { getFormatErrors } from '@/domain/setup/settingsSchema';
 import { createSetupValues, setupSchema, type SetupValues } from '@/domain/setup/setupSchema';
 import type { GameSetup } from '@/domain/types';
 import { useSettings } from '@/hooks/useSettings';

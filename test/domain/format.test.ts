@@ -7,6 +7,7 @@ import {
   formatScore,
   formatShootingPercentage,
   formatSkaters,
+  formatSpokenTime,
 } from '@/domain/text/format';
 
 test.each([
@@ -59,4 +60,20 @@ test.each([
   [-90_000, '−1:30'],
 ])('an adjustment of %i ms reads %s', (deltaMs, expectedText) => {
   expect(formatClockDelta(deltaMs)).toBe(expectedText);
+});
+
+test.each([
+  [754_000, '12:34 left'],
+  [42_700, '0:43 left'],
+])('a stopped time of %i ms is spoken as %s', (remainingMs, expectedText) => {
+  expect(formatSpokenTime(remainingMs, false)).toBe(expectedText);
+});
+
+test.each([
+  [120_000, 'under 2 min left'],
+  [60_001, 'under 2 min left'],
+  [60_000, 'under 1 min left'],
+  [1, 'under 1 min left'],
+])('a running time of %i ms is spoken as %s', (remainingMs, expectedText) => {
+  expect(formatSpokenTime(remainingMs, true)).toBe(expectedText);
 });

@@ -92,7 +92,7 @@ export const randomGameArbitrary = fc.record({
   steps: fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),
 });
 
-export type RandomGame = typeof randomGameArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type RandomGame = typeof randomGameArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 export function createAction(state: GameState, step: Step): GameAction {
   const { team, penalty, choice, isVariant, index, clockPercent } = step;

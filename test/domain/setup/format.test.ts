@@ -1,7 +1,8 @@
 import { applyFormatChanges } from '@/domain/setup/applyFormatChanges';
 import { parseInteger, parseLengthSec } from '@/domain/setup/parseInput';
 import { applyPreset, findPreset, PRESET_NAMES } from '@/domain/setup/presets';
-import { createGameFormat, DEFAULT_SETTINGS, getFormatErrors } from '@/domain/setup/settings';
+import { createGameFormat, DEFAULT_SETTINGS } from '@/domain/setup/settings';
+import { getFormatErrors } from '@/domain/setup/settingsSchema';
 
 describe('validation', () => {
   test.each([
