@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createTestGame, type TestGame } from '../createTestGame';
-import { advanceTime, pressButton, pressDigits, renderGame } from '../renderApp';
-import { getButton } from './sheetControls';
+import { getButton, pressButton, typeKeys } from './controls';
+import { advanceTime, renderGame } from './renderApp';
 
 async function openEditClock(game: TestGame) {
   const device = await renderGame(game);
@@ -19,7 +19,7 @@ describe('Edit clock', () => {
   test('previews the amount and the effect on a running penalty', async () => {
     await openEditClock(createPowerPlay());
 
-    await pressDigits('1241');
+    await typeKeys('1241');
 
     expect(screen.getByText('Puts 7 s back. #27 Tripping goes from 1:20 to 1:27.')).toBeOnTheScreen();
   });
@@ -27,7 +27,7 @@ describe('Edit clock', () => {
   test('lists a penalty that the added time moves', async () => {
     await openEditClock(createPowerPlay());
 
-    await pressDigits('1320');
+    await typeKeys('1320');
 
     expect(screen.getByText(/#27 Tripping at 1st 13:14 moves to 13:20/)).toBeOnTheScreen();
   });
@@ -35,7 +35,7 @@ describe('Edit clock', () => {
   test('sets tenths under a minute', async () => {
     await openEditClock(createPowerPlay());
 
-    await pressDigits('1.5');
+    await typeKeys('1.5');
     await pressButton('Set clock');
 
     expect(screen.getByRole('timer')).toHaveTextContent('1.5');
@@ -53,7 +53,7 @@ describe('Edit clock', () => {
   test('names the range of the intermission in an error', async () => {
     await openEditClock(createTestGame().playUntil('0:00'));
 
-    await pressDigits('1600');
+    await typeKeys('1600');
     await pressButton('Set clock');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a time from 0:00 to 15:00.');
@@ -62,13 +62,13 @@ describe('Edit clock', () => {
   test('says that 0:00 ends the period and the game', async () => {
     await openEditClock(createTestGame().addGoal('3rd 0:30', 'home'));
 
-    await pressDigits('0');
+    await typeKeys('0');
 
     expect(screen.getByText(/ends the 3rd\. This ends the game: Hawks win 1–0\./)).toBeOnTheScreen();
   });
 
   test('leaves a running clock alone when nothing was edited', async () => {
-    const device = await openEditClock(createPowerPlay().applyAction({ type: 'start_clock' }));
+    const device = await openEditClock(createPowerPlay().startClock());
     await advanceTime(device, 4000);
 
     await pressButton('Set clock');
@@ -77,9 +77,7 @@ describe('Edit clock', () => {
   });
 
   test('closes when the period ends', async () => {
-    const device = await openEditClock(
-      createTestGame().playUntil('0:03').applyAction({ type: 'start_clock' }),
-    );
+    const device = await openEditClock(createTestGame().playUntil('0:03').startClock());
 
     await advanceTime(device, 4000);
 
@@ -92,7 +90,7 @@ describe('Putting time back', () => {
     await renderGame(createTestGame().playUntil('0:00'));
     await pressButton('Back to 1st');
 
-    await pressDigits('4');
+    await typeKeys('4');
     await pressButton('Put time back');
 
     expect(screen.getByRole('timer')).toHaveTextContent('4.0');
@@ -102,7 +100,7 @@ describe('Putting time back', () => {
     await renderGame(createTestGame().playUntil('0:00'));
     await pressButton('Back to 1st');
 
-    await pressDigits('0');
+    await typeKeys('0');
     await pressButton('Put time back');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a time from 0.1 to 20:00.');

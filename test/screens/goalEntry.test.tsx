@@ -1,8 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { createTestGame } from '../createTestGame';
-import { pressButton, pressDigits, renderGame, waitForIdle } from '../renderApp';
-import { getButton, selectOption } from './sheetControls';
+import { getButton, pressButton, selectOption, typeKeys } from './controls';
+import { renderGame, waitForIdle } from './renderApp';
 
 async function openGoalEntry(game = createTestGame()) {
   await renderGame(game);
@@ -31,7 +31,7 @@ test('the subtitle says that a double minor continues', async () => {
 test('two digits move to the next field', async () => {
   await openGoalEntry();
 
-  await pressDigits('198');
+  await typeKeys('198');
 
   expect(getButton('Scorer, 19')).toBeOnTheScreen();
   expect(getButton('First assist, 8')).toBeOnTheScreen();
@@ -40,7 +40,7 @@ test('two digits move to the next field', async () => {
 test('Done saves the scorer and the flags', async () => {
   await openGoalEntry();
 
-  await pressDigits('19');
+  await typeKeys('19');
   await selectOption('Empty net', 'checkbox');
   await pressButton('Done');
 
@@ -50,7 +50,7 @@ test('Done saves the scorer and the flags', async () => {
 test('a repeated number keeps the sheet open with a message', async () => {
   await openGoalEntry();
 
-  await pressDigits('1919');
+  await typeKeys('1919');
   await pressButton('Done');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/#19 is entered twice/);
@@ -58,7 +58,7 @@ test('a repeated number keeps the sheet open with a message', async () => {
 
 test('dismissing the sheet saves the valid numbers', async () => {
   await openGoalEntry();
-  await pressDigits('1919');
+  await typeKeys('1919');
 
   await dismissSheet();
 
@@ -67,7 +67,7 @@ test('dismissing the sheet saves the valid numbers', async () => {
 
 test('Skip keeps the goal and discards the numbers', async () => {
   await openGoalEntry();
-  await pressDigits('19');
+  await typeKeys('19');
 
   await pressButton('Skip');
 

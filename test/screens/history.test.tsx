@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFinishedGame } from '../createFinishedGame';
 import { createTestDevice } from '../fakes/createTestDevice';
-import { launchApp, pressButton, renderApp, waitForIdle } from '../renderApp';
+import { getButton, pressButton } from './controls';
+import { launchApp, renderApp, waitForIdle } from './renderApp';
 
 const WOLVES_GAME = createFinishedGame('Wolves', new Date(2027, 0, 3));
 const BEARS_GAME = createFinishedGame('Bears', new Date(2026, 11, 20));
@@ -25,7 +26,7 @@ function listOpponents() {
 }
 
 async function deleteGame(awayName: string) {
-  const row = screen.getByRole('button', { name: new RegExp(`^Hawks 1, ${awayName} 0`) });
+  const row = getButton(new RegExp(`^Hawks 1, ${awayName} 0`));
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   await waitForIdle();
 }
@@ -84,7 +85,7 @@ test('a page that fails to load keeps the loaded games and offers Retry', async 
   await scrollToEnd();
 
   expect(screen.getByText('Team 69')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(getButton('Retry')).toBeOnTheScreen();
 });
 
 test('deleting a game removes it from the list and the database', async () => {

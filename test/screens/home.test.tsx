@@ -3,7 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { createFinishedGame } from '../createFinishedGame';
 import { createTestGame, type TestGame } from '../createTestGame';
 import { createTestDevice } from '../fakes/createTestDevice';
-import { advanceTime, launchApp, pressButton, renderApp } from '../renderApp';
+import { getButton, pressButton } from './controls';
+import { advanceTime, launchApp, renderApp } from './renderApp';
 
 const WOLVES_GAME = createFinishedGame('Wolves', new Date(2027, 0, 3, 9, 0));
 
@@ -12,7 +13,7 @@ function renderHome(game: TestGame) {
 }
 
 function createRunningGame() {
-  return createTestGame().addGoal('2nd 12:00', 'home').applyAction({ type: 'start_clock' });
+  return createTestGame().addGoal('2nd 12:00', 'home').startClock();
 }
 
 /** An element keeps its props object until its parent renders again. */
@@ -46,7 +47,7 @@ test('Retry shows the games after a failed load', async () => {
 
   await pressButton('Retry');
 
-  expect(screen.getByRole('button', { name: /^Hawks 1, Wolves 0/ })).toBeOnTheScreen();
+  expect(getButton(/^Hawks 1, Wolves 0/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -93,14 +94,12 @@ test('the Resume card catches up when Home has focus again', async () => {
 });
 
 test('a game that ends while Home is open moves to the recent games', async () => {
-  const device = await renderHome(
-    createTestGame().addGoal('3rd 0:05', 'home').applyAction({ type: 'start_clock' }),
-  );
+  const device = await renderHome(createTestGame().addGoal('3rd 0:05', 'home').startClock());
 
   await advanceTime(device, 5000);
 
   expect(screen.queryByRole('button', { name: 'Resume game' })).not.toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Hawks 1, Wolves 0/ })).toBeOnTheScreen();
+  expect(getButton(/^Hawks 1, Wolves 0/)).toBeOnTheScreen();
 });
 
 test('a recent game opens its Summary', async () => {

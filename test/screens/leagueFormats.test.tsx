@@ -1,22 +1,16 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createTestGame } from '../createTestGame';
-import { enterText, pressOption } from '../formInput';
-import { advanceTime, pressButton, relaunchApp, renderApp, renderGame } from '../renderApp';
-import { getButton } from './sheetControls';
+import { enterTeamNames, getButton, pressButton, pressButtons, selectOption } from './controls';
+import { advanceTime, relaunchApp, renderApp, renderGame } from './renderApp';
 
 const createShootout = () => createTestGame({ tieBreak: 'shootout' }).playUntil('3rd 0:00');
 
-async function pressButtons(...names: string[]) {
-  for (const name of names) await pressButton(name);
-}
-
 test('a youth minor of 1:30 carries over into the 2nd', async () => {
   const device = await renderApp('/setup');
-  await enterText('Home team name', 'Hawks');
-  await enterText('Away team name', 'Wolves');
+  await enterTeamNames('Hawks', 'Wolves');
   await pressButton(/^League rules/);
-  await pressOption('radio', 'Youth');
+  await selectOption('Youth');
   await pressButtons('Done', 'Start', 'Start clock');
   await advanceTime(device, 19.5 * 60_000);
 
@@ -69,7 +63,7 @@ test('a shootout survives a force-close and is decided in sudden death', async (
 
 test('a goal in 2OT ends a playoff game', async () => {
   const game = createTestGame({ tieBreak: 'repeated_ot', otLengthSec: 1200 }).playUntil('OT 0:05');
-  const device = await renderGame(game.applyAction({ type: 'start_clock' }));
+  const device = await renderGame(game.startClock());
   await advanceTime(device, 7000);
 
   await pressButtons('Skip to 2OT', 'Start clock');

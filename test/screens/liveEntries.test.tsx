@@ -1,17 +1,9 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { createTestGame } from '../createTestGame';
-import { longPressButton, pressButton, renderGame, waitForIdle } from '../renderApp';
-import { getButton } from './sheetControls';
-
-async function pressRepeatedly(name: string, pressCount: number) {
-  const button = getButton(name);
-  act(() => {
-    for (let index = 0; index < pressCount; index += 1) fireEvent.press(button);
-  });
-  await waitForIdle();
-}
+import { getButton, longPressButton, pressButton, pressRepeatedly } from './controls';
+import { renderGame } from './renderApp';
 
 test('a double tap on Goal adds one goal', async () => {
   await renderGame(createTestGame());

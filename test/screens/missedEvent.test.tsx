@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createTestGame, type TestGame } from '../createTestGame';
-import { advanceTime, pressButton, pressDigits, renderGame } from '../renderApp';
-import { getButton, selectOption } from './sheetControls';
+import { getButton, pressButton, selectOption, typeKeys } from './controls';
+import { advanceTime, renderGame } from './renderApp';
 
 async function openMissedEvent() {
   await pressButton('Game menu');
@@ -16,7 +16,7 @@ async function enterAwayGoalAfterFinal(game: TestGame) {
 }
 
 test('the time starts at the running clock', async () => {
-  const device = await renderGame(createTestGame().applyAction({ type: 'start_clock' }));
+  const device = await renderGame(createTestGame().startClock());
   await advanceTime(device, 30_000);
 
   await openMissedEvent();
@@ -39,9 +39,9 @@ test('a missed penalty has served the time since', async () => {
   await openMissedEvent();
 
   await selectOption('Penalty');
-  await pressDigits('4');
+  await typeKeys('4');
   await pressButton(/^Time/);
-  await pressDigits('1530');
+  await typeKeys('1530');
   await pressButton('Add penalty');
 
   expect(getButton(/^Hawks #4 .*in the box/)).toHaveTextContent(/1:30/);

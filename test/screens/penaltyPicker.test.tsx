@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createTestGame } from '../createTestGame';
-import { pressButton, pressDigits, renderGame, waitForIdle } from '../renderApp';
-import { getButton, selectOption } from './sheetControls';
+import { getButton, pressButton, pressRepeatedly, selectOption, typeKeys } from './controls';
+import { renderGame } from './renderApp';
 
 async function openPicker(game = createTestGame()) {
   await renderGame(game);
@@ -12,7 +12,7 @@ async function openPicker(game = createTestGame()) {
 test('one tap on an infraction adds it with the typed number', async () => {
   await openPicker();
 
-  await pressDigits('27');
+  await typeKeys('27');
   await pressButton('Tripping, 2 minutes');
 
   expect(getButton('Wolves #27 Tripping, in the box')).toHaveTextContent(/2:00/);
@@ -21,7 +21,7 @@ test('one tap on an infraction adds it with the typed number', async () => {
 test('0 is a player number', async () => {
   await openPicker();
 
-  await pressDigits('0');
+  await typeKeys('0');
   await pressButton('Tripping, 2 minutes');
 
   expect(getButton('Wolves #0 Tripping, in the box')).toBeOnTheScreen();
@@ -29,13 +29,8 @@ test('0 is a player number', async () => {
 
 test('two taps on an infraction within one frame add one penalty', async () => {
   await openPicker();
-  const infraction = getButton('Tripping, 2 minutes');
 
-  act(() => {
-    fireEvent.press(infraction);
-    fireEvent.press(infraction);
-  });
-  await waitForIdle();
+  await pressRepeatedly('Tripping, 2 minutes', 2);
 
   expect(screen.getByLabelText('Wolves penalty minutes: 2')).toBeOnTheScreen();
 });
@@ -61,7 +56,7 @@ test('a game misconduct from More ignores the length chip', async () => {
 
 test('the number and length reset each time the picker opens', async () => {
   await openPicker();
-  await pressDigits('27');
+  await typeKeys('27');
   await selectOption('Major 5');
   await pressButton('Close');
 

@@ -3,7 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { createShareText } from '@/domain/text/createShareText';
 
 import { createTestGame } from '../createTestGame';
-import { pressButton, renderApp, renderGame } from '../renderApp';
+import { getButton, pressButton } from './controls';
+import { renderApp, renderGame } from './renderApp';
 
 function createRegulationWin() {
   return createTestGame()
@@ -66,14 +67,14 @@ describe('entries', () => {
     await renderGame(createRegulationWin());
 
     const name = 'Hawks #19, from #8 and #0 · empty net, 1st 15:00, power play, 1–0';
-    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    expect(getButton(name)).toBeOnTheScreen();
   });
 
   test('a penalty gives its player, infraction, time and length', async () => {
     await renderGame(createRegulationWin());
 
     const name = 'Wolves #4, Boarding · Major, 1st 16:00, 5 min';
-    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    expect(getButton(name)).toBeOnTheScreen();
   });
 
   test('shots are rendered only on request, a page at a time', async () => {

@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createTestGame } from '../createTestGame';
-import { pressButton, pressDigits, renderApp, renderGame } from '../renderApp';
+import { pressButton, typeKeys } from './controls';
+import { renderApp, renderGame } from './renderApp';
 
 function createOvertimeWin() {
   return createTestGame().addGoal('OT 2:31', 'away');
@@ -104,7 +105,7 @@ describe('editing', () => {
     await renderGame(createOvertimeWin());
 
     await pressButton('Add scorer');
-    await pressDigits('91');
+    await typeKeys('91');
     await pressButton('Done');
 
     expect(screen.getByText('Wolves #91')).toBeOnTheScreen();
@@ -123,7 +124,7 @@ describe('editing', () => {
 
   test('an undone goal can be restored', async () => {
     const game = createTestGame().addGoal('18:00', 'home').addGoal('15:00', 'home', { scorer: 19 });
-    game.applyAction({ type: 'undo_event', targetId: game.lastEventId });
+    game.undoEvent();
     await renderGame(game.playUntil('3rd 0:00'));
     await pressButton('Undone entries, 1');
     await pressButton('Hawks #19, Goal, 1st 15:00, undone');

@@ -1,14 +1,14 @@
 import { listEvents } from '@/domain/events';
 import { createTestGame } from '@/test/createTestGame';
 
-import { HOME_GOAL, HOME_SHOT, launchAppWithGame, START_CLOCK } from './launchApp';
+import { HOME_GOAL, HOME_SHOT, launchTestAppWithGame, START_CLOCK } from './launchTestApp';
 
 describe('the timer', () => {
   test.each([
     ['12:00', 10],
     ['0:30', 100],
   ])('from %s wakes %i times in 10 s', async (time, expectedCount) => {
-    const app = await launchAppWithGame(createTestGame().playUntil(time).startClock());
+    const app = await launchTestAppWithGame(createTestGame().playUntil(time).startClock());
 
     await app.advanceTime(10_000);
 
@@ -16,7 +16,7 @@ describe('the timer', () => {
   });
 
   test('is not scheduled while the clock is stopped', async () => {
-    const app = await launchAppWithGame();
+    const app = await launchTestAppWithGame();
 
     await app.submitActions(START_CLOCK, { type: 'stop_clock' });
 
@@ -24,7 +24,7 @@ describe('the timer', () => {
   });
 
   test('is scheduled once, whatever was submitted', async () => {
-    const app = await launchAppWithGame();
+    const app = await launchTestAppWithGame();
 
     await app.submitActions(START_CLOCK, HOME_SHOT, { type: 'adjust_clock', deltaMs: -10_000 });
 
@@ -33,7 +33,7 @@ describe('the timer', () => {
 
   test('wakes at the digit change after a start between two seconds', async () => {
     const game = createTestGame().startClock().advanceTime(700).stopClock();
-    const app = await launchAppWithGame(game.startClock());
+    const app = await launchTestAppWithGame(game.startClock());
 
     await app.advanceTime(300);
 
@@ -42,7 +42,7 @@ describe('the timer', () => {
 });
 
 test('a tick writes nothing', async () => {
-  const app = await launchAppWithGame(createTestGame().addPenalty('12:00', 'away', 7).startClock());
+  const app = await launchTestAppWithGame(createTestGame().addPenalty('12:00', 'away', 7).startClock());
   app.connection.statements.length = 0;
 
   await app.advanceTime(119_000);
@@ -51,7 +51,7 @@ test('a tick writes nothing', async () => {
 });
 
 test('a penalty expiry is stored when its timer fires', async () => {
-  const app = await launchAppWithGame(createTestGame().addPenalty('12:00', 'away', 7).startClock());
+  const app = await launchTestAppWithGame(createTestGame().addPenalty('12:00', 'away', 7).startClock());
 
   await app.advanceTime(120_000);
 
@@ -59,7 +59,7 @@ test('a penalty expiry is stored when its timer fires', async () => {
 });
 
 test('a refused action returns the reason and writes nothing', async () => {
-  const app = await launchAppWithGame(createTestGame().endPeriod());
+  const app = await launchTestAppWithGame(createTestGame().endPeriod());
   app.connection.statements.length = 0;
 
   const { rejection } = app.controller.submitAction(HOME_GOAL);
@@ -70,7 +70,7 @@ test('a refused action returns the reason and writes nothing', async () => {
 });
 
 test('an action sees a period end whose timer is late', async () => {
-  const app = await launchAppWithGame(createTestGame().playUntil('0:05').startClock());
+  const app = await launchTestAppWithGame(createTestGame().playUntil('0:05').startClock());
   app.clock.shiftDeviceTime(6000);
 
   await app.submitActions(HOME_GOAL);
@@ -79,7 +79,7 @@ test('an action sees a period end whose timer is late', async () => {
 });
 
 test('a return to the foreground catches up at once', async () => {
-  const app = await launchAppWithGame(createTestGame().playUntil('1:00').startClock());
+  const app = await launchTestAppWithGame(createTestGame().playUntil('1:00').startClock());
   app.setForeground(false);
   app.clock.shiftDeviceTime(300_000);
 
@@ -93,7 +93,7 @@ test.each([
   ['the action is saved', 2, false],
   ['the action is rolled back', 2, true],
 ])('a subscriber can submit when %s', async (_, notificationNumber, shouldFail) => {
-  const app = await launchAppWithGame();
+  const app = await launchTestAppWithGame();
   let notificationCount = 0;
   app.controller.snapshots.subscribe(() => {
     notificationCount += 1;

@@ -1,7 +1,13 @@
 import { SAMPLE_SETUP } from '@/dev/samples/ScriptedGame';
 import { createTestGame } from '@/test/createTestGame';
 
-import { createFinishedState, HOME_GOAL, HOME_SHOT, launchAppWithGame, type TestApp } from './launchApp';
+import {
+  createFinishedState,
+  HOME_GOAL,
+  HOME_SHOT,
+  launchTestAppWithGame,
+  type TestApp,
+} from './launchTestApp';
 
 const REOPEN_GAME = { type: 'reopen_game' } as const;
 
@@ -21,7 +27,7 @@ function runDuringNextTransaction(app: TestApp, callback: () => void) {
 
 describe('starting a game while one is unfinished', () => {
   test('is refused without a resolution', async () => {
-    const app = await launchAppWithGame();
+    const app = await launchTestAppWithGame();
 
     await expect(app.games.startGame(SAMPLE_SETUP)).rejects.toThrow();
 
@@ -32,7 +38,7 @@ describe('starting a game while one is unfinished', () => {
     ['end', ['game']],
     ['discard', []],
   ] as const)('with %s leaves %j in History', async (resolution, expectedIds) => {
-    const app = await launchAppWithGame(createTestGame().startClock());
+    const app = await launchTestAppWithGame(createTestGame().startClock());
 
     const gameId = await app.games.startGame(SAMPLE_SETUP, resolution);
 
@@ -41,7 +47,7 @@ describe('starting a game while one is unfinished', () => {
   });
 
   test('keeps a goal that was still being written', async () => {
-    const app = await launchAppWithGame();
+    const app = await launchTestAppWithGame();
     app.controller.submitAction(HOME_GOAL);
 
     await app.games.startGame(SAMPLE_SETUP, 'end');
@@ -50,7 +56,7 @@ describe('starting a game while one is unfinished', () => {
   });
 
   test('refuses an action on the old game during the transaction', async () => {
-    const app = await launchAppWithGame();
+    const app = await launchTestAppWithGame();
     const submitShot = jest.fn(() => app.controller.submitAction(HOME_SHOT).rejection);
     runDuringNextTransaction(app, submitShot);
 
@@ -61,7 +67,7 @@ describe('starting a game while one is unfinished', () => {
   });
 
   test('does not restart the discarded clock on a return to the foreground', async () => {
-    const app = await launchAppWithGame(createTestGame().playUntil('0:05').startClock());
+    const app = await launchTestAppWithGame(createTestGame().playUntil('0:05').startClock());
     runDuringNextTransaction(app, () => {
       app.clock.shiftDeviceTime(5000);
       app.setForeground(true);
@@ -74,7 +80,7 @@ describe('starting a game while one is unfinished', () => {
   });
 
   test('leaves the old clock running when the transaction fails', async () => {
-    const app = await launchAppWithGame(createTestGame().startClock());
+    const app = await launchTestAppWithGame(createTestGame().startClock());
     app.connection.failNextWrite();
     await expect(app.games.startGame(SAMPLE_SETUP, 'end')).rejects.toThrow();
 
@@ -84,7 +90,7 @@ describe('starting a game while one is unfinished', () => {
   });
 
   test('twice at once starts one game and does not end it', async () => {
-    const app = await launchAppWithGame();
+    const app = await launchTestAppWithGame();
 
     const results = await Promise.allSettled([1, 2].map(() => app.games.startGame(SAMPLE_SETUP, 'end')));
 
@@ -95,7 +101,7 @@ describe('starting a game while one is unfinished', () => {
 
 describe('reopening a game while another is unfinished', () => {
   const launchAppWithFinalGame = () =>
-    launchAppWithGame(createTestGame().addGoal('OT 2:00', 'home'), [createTestGame({}, 'other').state]);
+    launchTestAppWithGame(createTestGame().addGoal('OT 2:00', 'home'), [createTestGame({}, 'other').state]);
 
   test('makes it the unfinished game', async () => {
     const app = await launchAppWithFinalGame();
@@ -125,7 +131,7 @@ describe('reopening a game while another is unfinished', () => {
 
 describe('a deleted game', () => {
   test('is restored whole', async () => {
-    const app = await launchAppWithGame(createTestGame(), [createFinishedState()]);
+    const app = await launchTestAppWithGame(createTestGame(), [createFinishedState()]);
     const deleted = await app.games.deleteGame('finished');
     expect(await listFinishedGameIds(app)).toEqual([]);
 
@@ -135,7 +141,7 @@ describe('a deleted game', () => {
   });
 
   test('is not written again by a late action', async () => {
-    const app = await launchAppWithGame(createTestGame().addGoal('OT 2:00', 'home'));
+    const app = await launchTestAppWithGame(createTestGame().addGoal('OT 2:00', 'home'));
     await app.games.deleteGame('game');
 
     await app.submitActions(REOPEN_GAME);
@@ -144,7 +150,7 @@ describe('a deleted game', () => {
   });
 
   test('is not returned by a load that overlaps the deletion', async () => {
-    const app = await launchAppWithGame(createTestGame(), [createFinishedState()]);
+    const app = await launchTestAppWithGame(createTestGame(), [createFinishedState()]);
 
     const [, controller] = await Promise.all([
       app.games.deleteGame('finished'),

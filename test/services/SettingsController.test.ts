@@ -1,16 +1,16 @@
-import { launchApp, launchAppWithGame } from './launchApp';
+import { launchTestApp, launchTestAppWithGame } from './launchTestApp';
 
 test('a change survives a restart', async () => {
-  const app = await launchAppWithGame();
+  const app = await launchTestAppWithGame();
 
   await app.settings.updateSettings({ defaultIntermissionMin: 0, haptics: false });
 
-  const { settings } = await launchApp(app.device);
+  const { settings } = await launchTestApp(app.device);
   expect(settings.snapshots.getState()).toMatchObject({ defaultIntermissionMin: 0, haptics: false });
 });
 
 test('a value out of range is refused', async () => {
-  const { settings } = await launchAppWithGame();
+  const { settings } = await launchTestAppWithGame();
 
   await expect(settings.updateSettings({ defaultPeriodMin: 31 })).rejects.toThrow();
 
@@ -18,7 +18,7 @@ test('a value out of range is refused', async () => {
 });
 
 test('a failed change is saved by the change that overlaps it', async () => {
-  const app = await launchAppWithGame();
+  const app = await launchTestAppWithGame();
   app.connection.failNextWrite();
 
   await Promise.all([

@@ -1,9 +1,9 @@
 import { createTestGame } from '@/test/createTestGame';
 
-import { launchApp, launchAppWithGame, START_CLOCK } from './launchApp';
+import { launchTestApp, launchTestAppWithGame, START_CLOCK } from './launchTestApp';
 
 const launchAppAtPeriodEnd = (intermissionSec = 900) =>
-  launchAppWithGame(createTestGame({ intermissionSec }).playUntil('0:05').startClock());
+  launchTestAppWithGame(createTestGame({ intermissionSec }).playUntil('0:05').startClock());
 
 describe('the horn', () => {
   test.each([900, 0])(
@@ -24,7 +24,7 @@ describe('the horn', () => {
     const { device } = await launchAppAtPeriodEnd();
     device.clock.shiftDeviceTime(5000 + lateMs);
 
-    await launchApp(device);
+    await launchTestApp(device);
 
     expect(device.horn.play).toHaveBeenCalledTimes(expectedCount);
   });
@@ -33,7 +33,7 @@ describe('the horn', () => {
     const app = await launchAppAtPeriodEnd();
     await app.advanceTime(5500);
 
-    await launchApp(app.device);
+    await launchTestApp(app.device);
 
     expect(app.horn.play).toHaveBeenCalledTimes(1);
   });
@@ -81,7 +81,7 @@ test.each([
   [true, [['phase_end']]],
   [false, []],
 ])('with haptics %s, the end of an intermission plays the cues %j', async (haptics, expectedCalls) => {
-  const app = await launchAppWithGame(createTestGame().endPeriod().setClock('0:05'));
+  const app = await launchTestAppWithGame(createTestGame().endPeriod().setClock('0:05'));
   await app.settings.updateSettings({ haptics });
 
   await app.advanceTime(10_000);
@@ -100,7 +100,7 @@ describe('the screen', () => {
   });
 
   test.each([false, true])('is released at the final, with failing writes: %s', async (isFailing) => {
-    const app = await launchAppWithGame(createTestGame().playUntil('OT 0:05').startClock());
+    const app = await launchTestAppWithGame(createTestGame().playUntil('OT 0:05').startClock());
     app.setWritesFailing(isFailing);
 
     await app.advanceTime(5000);
@@ -109,7 +109,7 @@ describe('the screen', () => {
   });
 
   test('is released when the game is deleted', async () => {
-    const app = await launchAppWithGame();
+    const app = await launchTestAppWithGame();
 
     await app.games.deleteGame('game');
 
@@ -117,7 +117,7 @@ describe('the screen', () => {
   });
 
   test('is kept awake again when the game reopens', async () => {
-    const app = await launchAppWithGame(createTestGame().addGoal('OT 2:00', 'home'));
+    const app = await launchTestAppWithGame(createTestGame().addGoal('OT 2:00', 'home'));
 
     await app.submitActions({ type: 'reopen_game' });
 

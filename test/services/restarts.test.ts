@@ -8,20 +8,20 @@ import {
   startRandomGame,
 } from '@/test/domain/randomGames';
 
-import { HOME_SHOT, launchApp, launchAppWithGame, type TestApp } from './launchApp';
+import { HOME_SHOT, launchTestApp, launchTestAppWithGame, type TestApp } from './launchTestApp';
 
 const HOUR_MS = 3_600_000;
 
 function restartApp(app: TestApp, closedMs: number) {
   app.device.terminateProcess();
   app.clock.shiftDeviceTime(closedMs);
-  return launchApp(app.device);
+  return launchTestApp(app.device);
 }
 
 test('a game restarted after every step equals the game that never stopped', async () => {
   const property = fc.asyncProperty(randomGameArbitrary, async (randomGame) => {
-    const uninterrupted = await launchAppWithGame(startRandomGame(randomGame));
-    let restarted = await launchAppWithGame(startRandomGame(randomGame));
+    const uninterrupted = await launchTestAppWithGame(startRandomGame(randomGame));
+    let restarted = await launchTestAppWithGame(startRandomGame(randomGame));
 
     for (const step of randomGame.steps) {
       await uninterrupted.advanceTime(step.elapsedMs);
@@ -39,8 +39,8 @@ test('a game restarted after every step equals the game that never stopped', asy
 test('a burst of 50 random actions stores what the same actions store one at a time', async () => {
   const burstArbitrary = randomGameArbitrary.filter(({ steps }) => steps.length >= 50);
   const property = fc.asyncProperty(burstArbitrary, async (randomGame) => {
-    const burst = await launchAppWithGame(startRandomGame(randomGame));
-    const sequential = await launchAppWithGame(startRandomGame(randomGame));
+    const burst = await launchTestAppWithGame(startRandomGame(randomGame));
+    const sequential = await launchTestAppWithGame(startRandomGame(randomGame));
 
     for (const step of randomGame.steps)
       burst.controller.submitAction(createAction(burst.controller.getState(), step));
@@ -56,7 +56,7 @@ test('a burst of 50 random actions stores what the same actions store one at a t
 
 test('a game that went final while the app was closed is in History', async () => {
   const app = await restartApp(
-    await launchAppWithGame(createTestGame().playUntil('OT 1:00').startClock()),
+    await launchTestAppWithGame(createTestGame().playUntil('OT 1:00').startClock()),
     HOUR_MS,
   );
 
@@ -66,7 +66,7 @@ test('a game that went final while the app was closed is in History', async () =
 
 describe('with the last action at 11:00 and the clock at 10:50', () => {
   async function launchRunningApp() {
-    const app = await launchAppWithGame(createTestGame().playUntil('12:00').startClock());
+    const app = await launchTestAppWithGame(createTestGame().playUntil('12:00').startClock());
     await app.advanceTime(60_000);
     await app.submitActions(HOME_SHOT);
     await app.advanceTime(10_000);

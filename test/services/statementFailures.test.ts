@@ -6,10 +6,10 @@ import {
   createFinishedState,
   HOME_GOAL,
   HOME_SHOT,
-  launchAppWithGame,
+  launchTestAppWithGame,
   START_CLOCK,
   type TestApp,
-} from './launchApp';
+} from './launchTestApp';
 
 type Operation = (app: TestApp) => Promise<unknown>;
 
@@ -36,15 +36,15 @@ function observeApp({ connection, controller, games, settings }: TestApp) {
 
 /** Fails each statement of `operation` in turn. Each time nothing changes, and `retry` then completes it. */
 async function checkEachStatementFailure(createGame: () => TestGame, operation: Operation, retry: Operation) {
-  const launch = () => launchAppWithGame(createGame(), [createFinishedState()]);
-  const reference = await launch();
+  const launchSubject = () => launchTestAppWithGame(createGame(), [createFinishedState()]);
+  const reference = await launchSubject();
   reference.connection.statements.length = 0;
   await operation(reference);
   const statementCount = reference.connection.statements.length;
   expect(statementCount).toBeGreaterThan(0);
 
   for (let failingIndex = 0; failingIndex < statementCount; failingIndex += 1) {
-    const app = await launch();
+    const app = await launchSubject();
     const observationBefore = observeApp(app);
     app.connection.statements.length = 0;
     app.connection.shouldFailStatement = () => app.connection.statements.length === failingIndex + 1;

@@ -1,7 +1,7 @@
 import { listEvents } from '@/domain/events';
 import { createTestGame } from '@/test/createTestGame';
 
-import { HOME_GOAL, HOME_SHOT, launchAppWithGame, START_CLOCK, type TestApp } from './launchApp';
+import { HOME_GOAL, HOME_SHOT, launchTestAppWithGame, START_CLOCK, type TestApp } from './launchTestApp';
 
 const FAILURE_MESSAGE = "Couldn't save — try again";
 
@@ -12,7 +12,7 @@ async function listStoredEvents(app: TestApp, type: 'goal' | 'shot' | 'period_en
 
 /** The clock runs from 12:00, a penalty expires at 11:50, and a goal at 12:00 has failed. */
 async function launchAppWithFailedGoal() {
-  const app = await launchAppWithGame(
+  const app = await launchTestAppWithGame(
     createTestGame().addPenalty('13:50', 'home', 7).playUntil('12:00').startClock(),
   );
   app.connection.failNextWrite();
@@ -21,7 +21,7 @@ async function launchAppWithFailedGoal() {
 }
 
 test('an action shows at once, and rolls back with a message when its write fails', async () => {
-  const app = await launchAppWithGame();
+  const app = await launchTestAppWithGame();
   app.connection.failNextWrite();
 
   app.controller.submitAction(HOME_GOAL);
@@ -33,7 +33,7 @@ test('an action shows at once, and rolls back with a message when its write fail
 });
 
 test('a failure drops the taps behind it, and Retry saves them all in order', async () => {
-  const app = await launchAppWithGame();
+  const app = await launchTestAppWithGame();
   app.connection.failNextWrite();
   await app.submitActions(HOME_SHOT, HOME_GOAL, HOME_SHOT);
   expect(app.controller.getState().events).toHaveLength(1);
@@ -142,7 +142,7 @@ describe('Retry', () => {
 
 describe('a failed write at a period end', () => {
   async function launchAppAfterFailedPeriodEnd(game = createTestGame().playUntil('0:05')) {
-    const app = await launchAppWithGame(game.startClock());
+    const app = await launchTestAppWithGame(game.startClock());
     const onToastChange = jest.fn();
     app.toasts.snapshots.subscribe(onToastChange);
     app.setWritesFailing(true);
@@ -181,7 +181,7 @@ describe('a failed write at a period end', () => {
 });
 
 test('a full disk loses only the failed action, which Retry saves once there is space', async () => {
-  const app = await launchAppWithGame();
+  const app = await launchTestAppWithGame();
   // SQLite raises this limit to the current page count.
   app.connection.database.exec('PRAGMA max_page_count = 1');
   let tapCount = 0;

@@ -10,8 +10,8 @@ export const START_CLOCK = { type: 'start_clock' } as const;
 export const HOME_SHOT = { type: 'add_shot', team: 'home' } as const;
 export const HOME_GOAL = { type: 'add_goal', team: 'home' } as const;
 
-/** Starts the app on `device`, after ending any process that ran there. */
-export async function launchApp(device: TestDevice, gameId = 'game') {
+/** Starts the services without screens on `device`, after ending any process that ran there. */
+export async function launchTestApp(device: TestDevice, gameId = 'game') {
   device.terminateProcess();
   const container = createAppContainer(device);
   await container.loadStoredData();
@@ -55,12 +55,12 @@ export async function launchApp(device: TestDevice, gameId = 'game') {
   };
 }
 
-export type TestApp = Awaited<ReturnType<typeof launchApp>>;
+export type TestApp = Awaited<ReturnType<typeof launchTestApp>>;
 
-export async function launchAppWithGame(game: TestGame = createTestGame(), otherGames: GameState[] = []) {
+export async function launchTestAppWithGame(game: TestGame = createTestGame(), otherGames: GameState[] = []) {
   const device = await createTestDevice(game.nowMs);
   await device.insertGames([game.state, ...otherGames]);
-  return launchApp(device, game.state.game.id);
+  return launchTestApp(device, game.state.game.id);
 }
 
 export function createFinishedState(gameId = 'finished') {

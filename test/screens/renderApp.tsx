@@ -1,12 +1,12 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import type { GameState } from '@/domain/types';
-import { createAppContainer } from '@/services/createAppContainer';
+import { createAppContainer, type AppContainer } from '@/services/createAppContainer';
 
-import type { TestGame } from './createTestGame';
-import { createTestDevice, type TestDevice } from './fakes/createTestDevice';
+import type { TestGame } from '../createTestGame';
+import { createTestDevice, type TestDevice } from '../fakes/createTestDevice';
 
 /** Lets the pending writes, queries and navigation finish. */
 export async function waitForIdle() {
@@ -14,9 +14,8 @@ export async function waitForIdle() {
   await act(() => jest.advanceTimersByTimeAsync(50));
 }
 
-/** Renders the real routes on `device`. */
-export async function launchApp(device: TestDevice, initialUrl = '/') {
-  const container = createAppContainer(device);
+/** Renders the real routes above `container`, as the component that `createAppRoot` returns does. */
+export async function mountRoot(container: AppContainer, initialUrl: string) {
   renderRouter('./app', {
     initialUrl,
     wrapper: ({ children }: { children: ReactNode }) => (
@@ -25,6 +24,10 @@ export async function launchApp(device: TestDevice, initialUrl = '/') {
   });
   await waitForIdle();
   await waitForIdle();
+}
+
+export async function launchApp(device: TestDevice, initialUrl = '/') {
+  await mountRoot(createAppContainer(device), initialUrl);
   return device;
 }
 
@@ -51,21 +54,4 @@ export async function relaunchApp(device: TestDevice, durationMs = 0) {
 export async function advanceTime(device: TestDevice, durationMs: number) {
   act(() => device.clock.advanceTime(durationMs));
   await waitForIdle();
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await waitForIdle();
-}
-
-/** Uses the accessibility action, which also works on a disabled button. */
-export async function longPressButton(name: string | RegExp) {
-  const { onAccessibilityAction } = screen.getByRole('button', { name }).props;
-  act(() => onAccessibilityAction({ nativeEvent: { actionName: 'longpress' } }));
-  await waitForIdle();
-}
-
-/** Presses each digit of `digits` on the number pad. */
-export async function pressDigits(digits: string) {
-  for (const digit of digits) await pressButton(digit === '.' ? 'Decimal point' : digit);
 }
