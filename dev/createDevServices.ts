@@ -8,11 +8,6 @@ import type { LaunchOptions } from './launchOptions';
 import { addBrowserStandIns } from './stand-ins/addBrowserStandIns';
 import { DevGameStore } from './stand-ins/DevGameStore';
 
-declare global {
-  /** Lets end-to-end tests and the benchmark close the page without losing a write. */
-  var stoptimeWaitForWrites: () => Promise<void>;
-}
-
 export function createDevServices(options: LaunchOptions): Services {
   const deviceServices = createDeviceServices();
   const services = Platform.OS === 'web' ? addBrowserStandIns(deviceServices) : deviceServices;

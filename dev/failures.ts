@@ -6,11 +6,6 @@ export interface Failures {
   failShare: boolean;
 }
 
-declare global {
-  /** Exposed by the development entry point for end-to-end tests and the debugger console. */
-  var stoptimeFailures: Failures;
-}
-
 export function throwIfEnabled(failures: Failures, name: keyof Failures): void {
   if (failures[name]) throw new Error(`Simulated failure: ${name} is enabled.`);
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { clickButtons, getButton, selectOption, typeKeys } from './controls';
 import { expect, test } from './fixtures';
-import { clickButtons, getButton, selectOption, typeKeys } from './sheetControls';
 import { swipeElement } from './swipe';
 
 const DRAG_DISTANCE = 300;

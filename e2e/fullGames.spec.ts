@@ -1,3 +1,4 @@
+import { clickButtons, getButton, typeKeys } from './controls';
 import { expect, test } from './fixtures';
 import {
   advanceTime,
@@ -7,8 +8,7 @@ import {
   relaunchApp,
   runClock,
   startGame,
-} from './gameControls';
-import { clickButtons, getButton, typeKeys } from './sheetControls';
+} from './gameSteps';
 
 test('a game goes into overtime through a force-close in play and another in an intermission', async ({
   page,

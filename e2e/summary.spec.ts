@@ -1,5 +1,5 @@
+import { clickButtons, getButton, selectOption, typeKeys } from './controls';
 import { expect, test } from './fixtures';
-import { clickButtons, getButton, selectOption, typeKeys } from './sheetControls';
 
 test('Share opens the text, and closing it leaves Summary as it was', async ({ page }) => {
   await page.goto('/summary/sample?seed=final-overtime');

@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
 import { swipeToDelete, swipeToReveal } from '../swipe';
-import { captureScene } from './captureScene';
-import { openScene } from './openScene';
+import { captureScene, openScene } from './scenes';
 
 const SETTLE_DURATION_MS = 400;
 

@@ -1,6 +1,5 @@
 import { expect, test } from '../fixtures';
-import { captureScene } from './captureScene';
-import { openScene } from './openScene';
+import { captureScene, openScene } from './scenes';
 
 /** The URL query, and the text that shows that the scene has loaded. */
 const SCENES: Record<string, [query: string, expectedText: string]> = {

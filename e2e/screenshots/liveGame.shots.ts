@@ -1,6 +1,5 @@
 import { expect, test } from '../fixtures';
-import { openScene } from './openScene';
-import { captureScene } from './captureScene';
+import { captureScene, openScene } from './scenes';
 
 const SEEDS = [
   'new',

@@ -1,9 +1,9 @@
 import { expect, test } from '../fixtures';
 import { setFailures } from '../setFailures';
-import { captureScene } from './captureScene';
+import { captureScene, openScene } from './scenes';
 
 test('Settings', async ({ page }) => {
-  await page.goto('/settings');
+  await openScene(page, '/settings');
   await expect(page.getByRole('switch', { name: 'Horn' })).toBeChecked();
   await captureScene(page, 'settings');
 

@@ -1,39 +1,35 @@
 import type { Page } from '@playwright/test';
 
+import { clickButtons, enterTeamNames } from '../controls';
 import { expect, test } from '../fixtures';
 import { setFailures } from '../setFailures';
-import { captureScene } from './captureScene';
+import { captureScene, openScene } from './scenes';
 
-async function enterTeams(page: Page, homeName: string, awayName: string) {
-  await page.getByLabel('Away team name').fill(awayName);
-  await page.getByLabel('Home team name').fill(homeName);
-  await page.getByLabel('Home team name').blur();
-}
-
-async function pressStart(page: Page) {
-  await page.getByRole('button', { name: 'Start', exact: true }).click();
+async function enterTeamNamesAndBlur(page: Page, homeName: string, awayName: string) {
+  await enterTeamNames(page, homeName, awayName);
+  await page.getByLabel('Away team name').blur();
 }
 
 test('Game Setup for a first game', async ({ page }) => {
-  await page.goto('/setup');
+  await openScene(page, '/setup');
   await expect(page.getByLabel('Home team name')).toBeVisible();
   await captureScene(page, 'setup-empty');
 
-  await enterTeams(page, 'Hawks', 'Wolves');
+  await enterTeamNamesAndBlur(page, 'Hawks', 'Wolves');
   await captureScene(page, 'setup');
 
   await setFailures(page, { failWrites: true });
-  await pressStart(page);
+  await clickButtons(page, 'Start');
   await page.getByText("Couldn't save — try again").hover();
   await captureScene(page, 'setup-save-failed');
 });
 
 test('Game Setup with invalid input', async ({ page }) => {
-  await page.goto('/setup');
+  await openScene(page, '/setup');
   await page.getByLabel('Period length', { exact: true }).fill('45');
   await page.getByLabel('Home team code').fill('H1');
-  await enterTeams(page, 'Northern Thunder Hawks A', 'Northern Thunder Hawks A');
-  await pressStart(page);
+  await enterTeamNamesAndBlur(page, 'Northern Thunder Hawks A', 'Northern Thunder Hawks A');
+  await clickButtons(page, 'Start');
   await expect(page.getByText('Team names must differ.')).toBeVisible();
   await captureScene(page, 'setup-errors');
 
@@ -43,19 +39,19 @@ test('Game Setup with invalid input', async ({ page }) => {
 });
 
 test('Game Setup after earlier games', async ({ page }) => {
-  await page.goto('/setup?seed=stopped,history');
+  await openScene(page, '/setup?seed=stopped,history');
   await page.getByRole('button', { name: 'Use Wolves as away team' }).click();
   await page.getByRole('button', { name: 'Use Hawks as home team' }).click();
   await expect(page.getByRole('button', { name: 'Use North Stars as home team' })).toBeAttached();
   await captureScene(page, 'setup-recent-teams');
 
-  await pressStart(page);
+  await clickButtons(page, 'Start');
   await page.getByRole('button', { name: 'End it' }).hover();
   await captureScene(page, 'setup-unfinished-game');
 });
 
 test('League rules', async ({ page }) => {
-  await page.goto('/setup');
+  await openScene(page, '/setup');
   await page.getByRole('button', { name: /^League rules/ }).click();
   await page.getByRole('radio', { name: 'Pro', exact: true }).click();
   await captureScene(page, 'league-rules');

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { getButton, selectOption, typeKeys } from '../controls';
 import { test } from '../fixtures';
-import { getButton, selectOption, typeKeys } from '../sheetControls';
-import { captureScene } from './captureScene';
-import { openScene } from './openScene';
+import { captureScene, openScene } from './scenes';
 
 /** Longer than a sheet's open animation, its double-tap guard and a key's pressed state. */
 const ANIMATION_DURATION_MS = 500;
@@ -13,7 +12,7 @@ async function openGame(page: Page, seed: string) {
 }
 
 /** Waits after each click: Playwright scrolls the page when it retries a click on a sheet that is opening. */
-async function clickButtons(page: Page, ...names: (string | RegExp)[]) {
+async function clickButtonsAndWait(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) {
     await getButton(page, name).click();
     await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -27,26 +26,26 @@ async function captureSheet(page: Page, sceneName: string) {
 
 test('penalty picker', async ({ page }) => {
   await openGame(page, 'stopped');
-  await clickButtons(page, 'Penalty for Wolves');
+  await clickButtonsAndWait(page, 'Penalty for Wolves');
   await typeKeys(page, '27');
   await captureSheet(page, 'penalty');
   await selectOption(page, 'Major 5');
-  await clickButtons(page, 'More infractions');
+  await clickButtonsAndWait(page, 'More infractions');
   await captureSheet(page, 'penalty-more');
 });
 
 test('goal entry', async ({ page }) => {
   await openGame(page, 'stopped');
-  await clickButtons(page, 'Goal for Hawks');
+  await clickButtonsAndWait(page, 'Goal for Hawks');
   await typeKeys(page, '198');
   await captureSheet(page, 'goal');
-  await clickButtons(page, /^Second assist/, '8');
+  await clickButtonsAndWait(page, /^Second assist/, '8');
   await captureSheet(page, 'goal-error');
 });
 
 test('edit clock', async ({ page }) => {
   await openGame(page, 'stopped');
-  await clickButtons(page, 'Game menu', 'Edit clock');
+  await clickButtonsAndWait(page, 'Game menu', 'Edit clock');
   await typeKeys(page, '1241');
   await captureSheet(page, 'clock');
   await typeKeys(page, '1530');
@@ -57,31 +56,31 @@ test('edit clock', async ({ page }) => {
 
 test('restore clock', async ({ page }) => {
   await openGame(page, 'intermission');
-  await clickButtons(page, 'Back to 1st');
+  await clickButtonsAndWait(page, 'Back to 1st');
   await captureSheet(page, 'restore');
 });
 
 test('penalty editor', async ({ page }) => {
   await openGame(page, 'consecutive');
-  await clickButtons(page, /^Wolves #8 .*in the box/);
+  await clickButtonsAndWait(page, /^Wolves #8 .*in the box/);
   await captureSheet(page, 'editor-penalty');
-  await clickButtons(page, /^Infraction/);
+  await clickButtonsAndWait(page, /^Infraction/);
   await captureSheet(page, 'editor-infraction');
-  await clickButtons(page, /^Fighting/);
-  await clickButtons(page, 'Cancel');
+  await clickButtonsAndWait(page, /^Fighting/);
+  await clickButtonsAndWait(page, 'Cancel');
   await captureSheet(page, 'editor-discard');
 });
 
 test('coincidental penalty editor', async ({ page }) => {
   await openGame(page, 'coincidental');
-  await clickButtons(page, /^Wolves #8 .*in the box/);
+  await clickButtonsAndWait(page, /^Wolves #8 .*in the box/);
   await selectOption(page, 'Substitute');
   await captureSheet(page, 'editor-coincidental');
 });
 
 test('goal editor', async ({ page }) => {
   await openGame(page, 'stopped');
-  await clickButtons(page, /^Goal 2–1/, '5 s later', '5 s later', '5 s later');
+  await clickButtonsAndWait(page, /^Goal 2–1/, '5 s later', '5 s later', '5 s later');
   await captureSheet(page, 'editor-goal');
   await typeKeys(page, '1000');
   await captureSheet(page, 'editor-error');
@@ -89,34 +88,34 @@ test('goal editor', async ({ page }) => {
 
 test('undone shot editor', async ({ page }) => {
   await openGame(page, 'stopped');
-  await clickButtons(page, /^Shot, WOL.*undone/);
+  await clickButtonsAndWait(page, /^Shot, WOL.*undone/);
   await captureSheet(page, 'editor-undone');
 });
 
 test('missed event', async ({ page }) => {
   await openGame(page, 'final');
-  await clickButtons(page, 'Add missed event');
+  await clickButtonsAndWait(page, 'Add missed event');
   await selectOption(page, 'Wolves');
   await captureSheet(page, 'missed-goal');
-  await clickButtons(page, 'Add goal');
+  await clickButtonsAndWait(page, 'Add goal');
   await captureSheet(page, 'missed-outcome');
 });
 
 test('missed penalty with youth lengths', async ({ page }) => {
   await openGame(page, 'final-youth');
-  await clickButtons(page, 'Add missed event');
+  await clickButtonsAndWait(page, 'Add missed event');
   await selectOption(page, 'Penalty');
   await captureSheet(page, 'missed-youth');
-  await clickButtons(page, /^Infraction/);
+  await clickButtonsAndWait(page, /^Infraction/);
   await captureSheet(page, 'infraction-youth');
 });
 
 test('24-character names', async ({ page }) => {
   await openGame(page, 'crowded');
-  await clickButtons(page, /^Penalty for Saint/);
+  await clickButtonsAndWait(page, /^Penalty for Saint/);
   await captureSheet(page, 'crowded-penalty');
-  await clickButtons(page, 'Close', /^Goal for Northern/);
+  await clickButtonsAndWait(page, 'Close', /^Goal for Northern/);
   await captureSheet(page, 'crowded-goal');
-  await clickButtons(page, 'Skip', /^Northern .*#44/);
+  await clickButtonsAndWait(page, 'Skip', /^Northern .*#44/);
   await captureSheet(page, 'crowded-editor');
 });

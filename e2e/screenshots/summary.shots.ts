@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../fixtures';
-import { captureScene } from './captureScene';
-import { openScene } from './openScene';
+import { captureScene, openScene } from './scenes';
 
 const SEEDS = {
   'summary-regulation': 'final',

@@ -18,3 +18,12 @@ export function typeKeys(page: Page, keys: string): Promise<void> {
 export function selectOption(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
 }
+
+export function longPressButton(page: Page, name: string | RegExp): Promise<void> {
+  return getButton(page, name).click({ delay: 700 });
+}
+
+export async function enterTeamNames(page: Page, homeName: string, awayName: string): Promise<void> {
+  await page.getByLabel('Home team name').fill(homeName);
+  await page.getByLabel('Away team name').fill(awayName);
+}
