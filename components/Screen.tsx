@@ -11,6 +11,7 @@ import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-conte
 
 import { Gradient } from '@/components/Gradient';
 import { ScreenFooter } from '@/components/ScreenFooter';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { colors } from '@/styles/colors';
 import { sizes, spacing } from '@/styles/layout';
 
@@ -18,8 +19,11 @@ interface ScreenProps {
   children: ReactNode;
   /** Fixed above the content. */
   header?: ReactNode;
-  /** Fixed below the content and above the keyboard. Requires a navigator ancestor. */
-  footer?: ReactNode;
+  /**
+   * Fixed below the content and above the keyboard; in landscape, where height is scarce, beside `header`.
+   * Requires a navigator ancestor.
+   */
+  mainButton?: ReactNode;
   isScrollable?: boolean;
   /** Removes the maximum content width. */
   isFullWidth?: boolean;
@@ -41,12 +45,13 @@ export function getScreenPadding(insets: EdgeInsets): ScreenPadding {
 export function Screen({
   children,
   header,
-  footer,
+  mainButton,
   isScrollable = false,
   isFullWidth = false,
   contentStyle,
 }: ScreenProps): ReactElement {
   const safeAreaPadding = getScreenPadding(useSafeAreaInsets());
+  const isLandscape = useIsLandscape();
 
   return (
     <View style={[styles.screen, safeAreaPadding]}>
@@ -58,7 +63,12 @@ export function Screen({
         keyboardVerticalOffset={spacing.sm}
         style={[styles.column, !isFullWidth && styles.limitedWidth]}
       >
-        {header && <View style={styles.header}>{header}</View>}
+        {header && (
+          <View style={styles.header}>
+            <View style={styles.headerContent}>{header}</View>
+            {mainButton && isLandscape && <View style={styles.headerButton}>{mainButton}</View>}
+          </View>
+        )}
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -70,7 +80,7 @@ export function Screen({
         ) : (
           <View style={[styles.fixedContent, contentStyle]}>{children}</View>
         )}
-        {footer && <ScreenFooter>{footer}</ScreenFooter>}
+        {mainButton && !isLandscape && <ScreenFooter>{mainButton}</ScreenFooter>}
       </KeyboardAvoidingView>
     </View>
   );
@@ -81,7 +91,15 @@ const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, left: 0, right: 0, height: '38%' },
   column: { flex: 1, width: '100%', alignSelf: 'center' },
   limitedWidth: { maxWidth: sizes.maxContentWidth },
-  header: { paddingHorizontal: spacing.screenEdge, paddingBottom: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.screenEdge,
+    paddingBottom: spacing.md,
+  },
+  headerContent: { flex: 1 },
+  headerButton: { minWidth: 160 },
   fixedContent: { flex: 1, paddingHorizontal: spacing.screenEdge },
   scrollContent: {
     flexGrow: 1,

@@ -25,5 +25,5 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.screenEdge },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.screenEdge },
 });

@@ -2,9 +2,9 @@ import { useRef, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { FormatGroup } from '@/components/format/FormatGroup';
 import { UnfinishedGameDialog } from '@/components/game/UnfinishedGameDialog';
+import { MainButton } from '@/components/MainButton';
 import { navigateBack } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -41,20 +41,15 @@ export function GameSetupScreen(): ReactElement {
     playHaptic('warning');
   }
 
-  const startButton = (
-    <Button
-      label="Start"
-      size={isLandscape ? 'compact' : 'regular'}
-      onPress={() => void form.handleSubmit(handleValidSetup, scrollToFirstError)()}
-      style={styles.startButton}
-    />
-  );
-
-  // In landscape, a footer would leave no room for a field above the keyboard.
   return (
     <Screen
-      header={<ScreenHeader title="New game" onBack={navigateBack} right={isLandscape && startButton} />}
-      footer={!isLandscape && startButton}
+      header={<ScreenHeader title="New game" onBack={navigateBack} />}
+      mainButton={
+        <MainButton
+          label="Start"
+          onPress={() => void form.handleSubmit(handleValidSetup, scrollToFirstError)()}
+        />
+      }
       isFullWidth={isLandscape}
       contentStyle={styles.body}
     >
@@ -99,5 +94,4 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   teams: { gap: spacing.md },
-  startButton: { minWidth: 160 },
 });

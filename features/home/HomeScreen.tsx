@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { GamesErrorState } from '@/components/game/GamesErrorState';
 import { IconButton } from '@/components/IconButton';
 import { LoadingState } from '@/components/LoadingState';
 import { Logo } from '@/components/Logo';
+import { MainButton } from '@/components/MainButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { GameContext } from '@/contexts/GameContext';
@@ -60,7 +60,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       isScrollable
       header={<HomeHeader />}
-      footer={<Button label="New game" icon="add" onPress={() => router.navigate('/setup')} />}
+      mainButton={<MainButton label="New game" icon="add" onPress={() => router.navigate('/setup')} />}
       contentStyle={styles.content}
     >
       {unfinishedGame && (

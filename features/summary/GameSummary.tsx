@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { GameState } from '@/domain/types';
 
+import { AddScorerButton } from './AddScorerButton';
 import { CorrectionButtons } from './CorrectionButtons';
 import { DeleteGameButton } from './DeleteGameButton';
 import { GoalTimeline } from './GoalTimeline';
@@ -32,19 +33,19 @@ export function GameSummary({ state }: { state: GameState }): ReactElement {
           right={<DeleteGameButton gameId={state.game.id} />}
         />
       }
-      footer={<ShareButton state={state} />}
+      mainButton={<ShareButton state={state} />}
     >
       <ResultCard game={state.game} />
-      <CorrectionButtons state={state} />
+      <AddScorerButton state={state} />
       <TeamComparison state={state} />
       <PeriodTable state={state} />
       <Deferred>
-        {' '}
         <GoalTimeline state={state} onEditEvent={setEditedEventId} />
         <ShootoutAttempts state={state} />
+        <CorrectionButtons state={state} />
         <PenaltyList state={state} onEditEvent={setEditedEventId} />
         <OtherEntries state={state} onEditEvent={setEditedEventId} />
-      </Deferred>{' '}
+      </Deferred>
       {editedEventId !== null && (
         <EventEditorSheet eventId={editedEventId} onClose={() => setEditedEventId(null)} />
       )}

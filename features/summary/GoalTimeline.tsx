@@ -51,7 +51,7 @@ export const GoalTimeline = memo(function GoalTimeline({
 
   return (
     <SummarySection title="Goals" emptyMessage={timeline.length === 0 ? 'No goals' : undefined}>
-      <PagedList items={timeline} itemsName="goals" renderItem={renderGoal} />
+      <PagedList items={timeline} pluralLabel="goals" renderItem={renderGoal} />
     </SummarySection>
   );
 });

@@ -57,7 +57,7 @@ function EntryGroup({ title, events, state, onEditEvent }: EntryGroupProps): Rea
       {isExpanded && (
         <PagedList
           items={[...events].sort(comparePeriodTimes)}
-          itemsName={title.toLowerCase()}
+          pluralLabel={title.toLowerCase()}
           renderItem={renderEntry}
         />
       )}

@@ -48,7 +48,7 @@ export const PenaltyList = memo(function PenaltyList({
 
   return (
     <SummarySection title="Penalties" emptyMessage={events.length === 0 ? 'No penalties' : undefined}>
-      <PagedList items={events} itemsName="penalties" renderItem={renderPenalty} />
+      <PagedList items={events} pluralLabel="penalties" renderItem={renderPenalty} />
     </SummarySection>
   );
 });

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { MainButton } from '@/components/MainButton';
 import { useServices } from '@/contexts/ServicesContext';
 import { createShareText } from '@/domain/text/createShareText';
 import type { Toast } from '@/services/ToastStore';
@@ -34,5 +34,5 @@ export function ShareButton({ state }: SectionProps): ReactElement {
     }
   }
 
-  return <Button label="Share" icon="share-outline" onPress={() => void shareGame()} />;
+  return <MainButton label="Share" icon="share-outline" onPress={() => void shareGame()} />;
 }

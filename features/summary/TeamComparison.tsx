@@ -85,7 +85,7 @@ export const TeamComparison = memo(function TeamComparison({ state }: SectionPro
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingTop: 10, paddingBottom: 14 },
+  card: { gap: spacing.xs, paddingTop: spacing.sm },
   values: { flexDirection: 'row', alignItems: 'baseline', paddingBottom: 2 },
   value: { flex: 1 },
   bar: { height: 4, flexDirection: 'row', gap: 3, borderRadius: radii.pill },
