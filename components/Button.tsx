@@ -4,9 +4,9 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
-import type { HapticCue } from '@/services/types';
 import { colors, type ColorName } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
+import { MAX_FONT_SCALES } from '@/styles/typography';
 
 export type ButtonTone = 'primary' | 'secondary' | 'success' | 'danger' | 'dangerSubtle' | 'link';
 
@@ -26,9 +26,6 @@ interface ButtonProps {
   size?: 'regular' | 'compact';
   icon?: IconName;
   disabled?: boolean;
-  hapticCue?: HapticCue | null;
-  /** Defaults to `label`. */
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,7 +34,6 @@ export function Button({
   tone = 'primary',
   size = 'regular',
   icon,
-  accessibilityLabel = label,
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
@@ -46,7 +42,7 @@ export function Button({
   return (
     <Touchable
       {...touchableProps}
-      aria-label={accessibilityLabel}
+      aria-label={label}
       style={[styles.button, styles[size], { backgroundColor }, style]}
     >
       {icon && <Icon name={icon} size={isRegular ? 22 : 18} color={content} />}
@@ -55,6 +51,7 @@ export function Button({
         color={content}
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.button}
         style={styles.label}
       >
         {label}

@@ -34,7 +34,7 @@ export function Chip({
       aria-checked={isSelected}
       style={[styles.chip, isSelected && { backgroundColor: fill, borderColor: fill }, style]}
     >
-      <AppText variant="captionStrong" color={isSelected ? 'textOnAccent' : 'text'} align="center">
+      <AppText variant="chip" color={isSelected ? 'textOnAccent' : 'text'} align="center">
         {label}
       </AppText>
     </Touchable>
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.borderStrong,
   },

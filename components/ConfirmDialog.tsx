@@ -6,13 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonTone } from '@/components/Button';
 import { Overlay } from '@/components/Overlay';
+import { markLeftToRight } from '@/domain/text/bidi';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { colors } from '@/styles/colors';
 import { radii, shadows, spacing } from '@/styles/layout';
 
 const FADE_IN = FadeIn.duration(120);
 
-export interface DialogAction {
+interface DialogAction {
   label: string;
   tone?: ButtonTone;
   onPress: () => void;
@@ -76,12 +77,12 @@ export function ConfirmDialog({
           >
             {message !== undefined && (
               <AppText color="textSecondary" style={styles.message}>
-                {message}
+                {markLeftToRight(message)}
               </AppText>
             )}
             {details.map((detail, index) => (
               <View key={index} style={styles.detail}>
-                <AppText>{detail}</AppText>
+                <AppText>{markLeftToRight(detail)}</AppText>
               </View>
             ))}
           </ScrollView>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,38 +9,26 @@ import { radii, spacing } from '@/styles/layout';
 
 interface EmptyStateProps {
   title: string;
-  message?: string;
+  message: string;
   icon?: IconName;
-  /** Replaces the icon. */
-  illustration?: ReactNode;
-  action?: { label: string; icon?: IconName; onPress: () => void };
+  action: { label: string; icon?: IconName; onPress: () => void };
 }
 
-export function EmptyState({
-  title,
-  message,
-  icon = 'puck',
-  illustration,
-  action,
-}: EmptyStateProps): ReactElement {
+export function EmptyState({ title, message, icon = 'puck', action }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      {illustration ?? (
-        <View style={styles.iconCircle}>
-          <Icon name={icon} size={36} color="textSecondary" />
-        </View>
-      )}
+      <View style={styles.iconCircle}>
+        <Icon name={icon} size={36} color="textSecondary" />
+      </View>
       <View style={styles.text}>
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>
-        {message !== undefined && (
-          <AppText color="textSecondary" align="center" style={styles.message}>
-            {message}
-          </AppText>
-        )}
+        <AppText color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </AppText>
       </View>
-      {action && <Button {...action} style={styles.action} />}
+      <Button {...action} style={styles.action} />
     </View>
   );
 }

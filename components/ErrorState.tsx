@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/EmptyState';
 
 interface ErrorStateProps {
   title: string;
-  message?: string;
+  message: string;
   onRetry: () => void;
 }
 

@@ -5,7 +5,7 @@ import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-nat
 import { colors, teamColors } from '@/styles/colors';
 
 /** `home` and `away` fade down from the top; `matchup` runs from blue to orange. */
-export type GradientName = 'home' | 'away' | 'matchup' | 'glow';
+type GradientName = 'home' | 'away' | 'matchup' | 'glow';
 
 function renderDefinition(name: GradientName, id: string): ReactElement {
   switch (name) {

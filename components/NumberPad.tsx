@@ -9,6 +9,8 @@ import { radii, sizes } from '@/styles/layout';
 
 /** The gap between keys, and between the controls that align with them. */
 export const KEY_GAP = 6;
+/** The width at which each of the six keys of a row is a full touch target. */
+export const WIDE_PAD_MIN_WIDTH = 6 * sizes.touchTarget + 5 * KEY_GAP + 2;
 
 const DIGIT_ROWS = {
   wide: [
@@ -28,7 +30,7 @@ interface NumberPadProps {
   /** Receives a digit, `.` or `backspace`. With a stable function, a key press does not re-render the pad. */
   onKey: (key: string) => void;
   hasDecimalPoint?: boolean;
-  /** `wide` is 6 keys by 2 and needs 294 pt. `compact` is 4 by 3, needs 194 pt and fills its column. */
+  /** `wide` is 6 keys by 2. `compact` is 4 by 3, needs 194 pt and fills its column. */
   layout?: keyof typeof DIGIT_ROWS;
 }
 

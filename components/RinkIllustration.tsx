@@ -12,7 +12,7 @@ const FACE_OFF_SPOTS = [
 ];
 const BOARDS = { x: 1, y: 1, width: 358, height: 188, rx: 56 };
 
-export function RinkIllustration({ maxWidth = 420 }: { maxWidth?: number }): ReactElement {
+export function RinkIllustration({ maxWidth }: { maxWidth: number }): ReactElement {
   return (
     <View aria-hidden style={[styles.container, { maxWidth }]}>
       <Svg width="100%" height="100%" viewBox="0 0 360 190" fill="none">

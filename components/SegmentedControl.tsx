@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { colors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
+import { MAX_FONT_SCALES } from '@/styles/typography';
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -44,7 +45,12 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <AppText variant="bodyStrong" color={isSelected ? 'text' : 'textSecondary'} align="center">
+            <AppText
+              variant="bodyStrong"
+              color={isSelected ? 'text' : 'textSecondary'}
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.chip}
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -71,7 +77,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderRadius: radii.control - 3,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -1,9 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { FieldError } from '@/components/FieldError';
 import { sizes, spacing } from '@/styles/layout';
+import { MAX_FONT_SCALES } from '@/styles/typography';
+
+/** The width of the longest word of a label, at the default text size. */
+const MIN_LABEL_WIDTH = 96;
 
 interface SettingRowProps {
   label: string;
@@ -14,10 +18,11 @@ interface SettingRowProps {
 }
 
 export function SettingRow({ label, hint, error, children }: SettingRowProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.bodyStrong);
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           <AppText variant="bodyStrong">{label}</AppText>
           {hint !== undefined && (
             <AppText variant="caption" color="textSecondary">
@@ -42,5 +47,5 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: spacing.sm,
   },
-  labels: { flexGrow: 1, flexBasis: 120 },
+  labels: { flexGrow: 1 },
 });

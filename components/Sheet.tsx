@@ -6,11 +6,14 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Overlay } from '@/components/Overlay';
 import { SheetFrame } from '@/components/SheetFrame';
+import { isolateText, markLeftToRight } from '@/domain/text/bidi';
 import type { Team } from '@/domain/types';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing } from '@/styles/layout';
 
-const LONG_TITLE_LENGTH = 24;
+/** A longer title is set smaller, because it may need two lines. */
+const MAX_TITLE_LENGTHS = { withCloseButton: 16, withoutCloseButton: 22 };
+const NO_BREAK_SPACE = '\u00a0';
 
 export interface SheetProps {
   /** The parent must unmount the sheet in response, unless `isCloseGuarded` is true. */
@@ -19,7 +22,7 @@ export interface SheetProps {
   isCloseGuarded?: boolean;
   hasCloseButton?: boolean;
   title: string;
-  /** A team name that precedes `title` in the team's colour. */
+  /** A team name that precedes `title` in the team's colour. `title` then wraps as one word. */
   titlePrefix?: { text: string; team: Team };
   subtitle?: string;
   headerRight?: ReactNode;
@@ -50,7 +53,8 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const fullTitle = titlePrefix ? `${titlePrefix.text} ${title}` : title;
-  const titleStyle = fullTitle.length > LONG_TITLE_LENGTH && styles.longTitle;
+  const maxTitleLength = MAX_TITLE_LENGTHS[hasCloseButton ? 'withCloseButton' : 'withoutCloseButton'];
+  const titleStyle = fullTitle.length > maxTitleLength && styles.longTitle;
   const closeSheet = useStableCallback(onClose);
   const sheetOptions = useMemo(
     () => ({ onClose: closeSheet, isCloseGuarded, hasTextInput }),
@@ -64,10 +68,10 @@ export function Sheet({
             <AppText role="heading" variant="heading" numberOfLines={2} style={titleStyle}>
               {titlePrefix && (
                 <AppText variant="heading" color={titlePrefix.team} style={titleStyle}>
-                  {`${titlePrefix.text} `}
+                  {`${markLeftToRight(isolateText(titlePrefix.text))} `}
                 </AppText>
               )}
-              {title}
+              {titlePrefix ? title.replaceAll(' ', NO_BREAK_SPACE) : title}
             </AppText>
             {subtitle !== undefined && (
               <AppText variant="caption" color="textSecondary">

@@ -118,6 +118,8 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     width: '100%',
+    // Overlaps the field's border, which keeps the touch target at full height.
+    marginVertical: -1,
     padding: 0,
     outlineStyle: 'solid',
     outlineWidth: 0,

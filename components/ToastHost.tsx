@@ -10,6 +10,7 @@ import { useCurrentToast, useToastActions } from '@/contexts/ToastContext';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { colors } from '@/styles/colors';
 import { radii, shadows, sizes, spacing } from '@/styles/layout';
+import { MAX_FONT_SCALES } from '@/styles/typography';
 
 const FADE_IN = FadeIn.duration(140);
 
@@ -56,10 +57,12 @@ export function ToastHost({ edge, footerHeight }: ToastHostProps): ReactElement 
         style={[styles.toast, isError && styles.errorToast, isLandscape && styles.landscapeToast]}
       >
         {isError && <Icon name="alert-circle" color="dangerText" />}
-        <AppText style={styles.message}>{toast.message}</AppText>
+        <AppText maxFontSizeMultiplier={MAX_FONT_SCALES.button} style={styles.message}>
+          {toast.message}
+        </AppText>
         {action && (
           <Touchable aria-label={action.label} onPress={handleAction} style={styles.button}>
-            <AppText variant="bodyStrong" color="stopped">
+            <AppText variant="bodyStrong" color="stopped" maxFontSizeMultiplier={MAX_FONT_SCALES.button}>
               {action.label}
             </AppText>
           </Touchable>
@@ -97,8 +100,9 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   errorToast: { borderColor: colors.danger, backgroundColor: colors.dangerSurface },
-  landscapeToast: { maxWidth: 340 },
-  message: { flex: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  // A long message widens the toast, because a taller one would reach the team buttons.
+  landscapeToast: { width: 'auto', minWidth: 340 },
+  message: { flexShrink: 1, marginRight: 'auto', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   button: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { getScore } from '@/domain/teams';
+import { isolateText } from '@/domain/text/bidi';
 import { formatScore } from '@/domain/text/format';
 import type { Game } from '@/domain/types';
 import type { UnfinishedGameResolution } from '@/services/GameManager';
@@ -17,7 +18,7 @@ export function UnfinishedGameDialog({ game, onResolve, onCancel }: UnfinishedGa
     <ConfirmDialog
       title="Another game is unfinished"
       message="End it to keep it in History with its current score, or discard it for good."
-      details={[`${game.homeName} ${formatScore(getScore(game))} ${game.awayName}`]}
+      details={[`${isolateText(game.homeName)} ${formatScore(getScore(game))} ${isolateText(game.awayName)}`]}
       actions={[
         { label: 'End it', onPress: () => onResolve('end') },
         { label: 'Discard it', tone: 'dangerSubtle', onPress: () => onResolve('discard') },

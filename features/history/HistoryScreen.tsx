@@ -34,7 +34,6 @@ export function HistoryScreen(): ReactElement {
     if (games.length > 0) return null;
     return (
       <EmptyState
-        icon="puck"
         title="No games yet"
         message="Finished games are saved here."
         action={{ label: 'New game', icon: 'add', onPress: () => router.navigate('/setup') }}

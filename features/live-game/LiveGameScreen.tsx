@@ -9,7 +9,7 @@ import { useServices } from '@/contexts/ServicesContext';
 
 import {
   createOverlayStore,
-  holdsInput,
+  isInputOverlay,
   LiveOverlayContext,
   useOverlayStore,
 } from './overlays/LiveOverlayContext';
@@ -43,6 +43,6 @@ function SummaryRedirect(): ReactElement | null {
   const finalGameId = useGameSelector(({ state, savedState }) =>
     state.game.status === 'final' && savedState.game.status === 'final' ? state.game.id : null,
   );
-  const isEditing = useStore(useOverlayStore(), holdsInput);
+  const isEditing = useStore(useOverlayStore(), isInputOverlay);
   return finalGameId && !isEditing ? <Redirect href={getSummaryPath(finalGameId)} /> : null;
 }

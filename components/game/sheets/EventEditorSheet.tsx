@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { ConfirmActionDialog, type ActionConfirmation } from '@/components/game/ConfirmActionDialog';
 import { useGameState } from '@/contexts/GameContext';
 import { findPlayEvent, type PlayEvent } from '@/domain/events';
 import { getTeamName } from '@/domain/teams';
@@ -40,29 +41,42 @@ function EventEditor({ event, onSwitch, onClose }: EventEditorProps): ReactEleme
   const state = useGameState();
   const form = useEventForm(() => createEventDraft(state, event));
   const { initialDraft, draft, isChanged } = form;
+  const [confirmation, setConfirmation] = useState<ActionConfirmation | null>(null);
 
-  function closeIfUnchanged(): void {
+  function handleSubmitted(): void {
+    setConfirmation(null);
     if (!isChanged) onClose();
   }
 
   return (
-    <EventFormSheet
-      form={form}
-      title={event.type}
-      titlePrefix={{ text: getTeamName(state.game, draft.team), team: draft.team }}
-      subtitle={describeEventStatus(state, event)}
-      createAction={(time) => (isChanged ? createEditAction(event.id, initialDraft, draft, time) : null)}
-      submitLabel="Save"
-      onClose={onClose}
-    >
-      <PlayerPenaltyTabs event={event} onSelect={(otherId) => form.requestExit(() => onSwitch(otherId))} />
-      <EventFields form={form} />
-      <CoincidentalField
-        eventId={event.id}
-        value={draft.coincidentalChoice}
-        onChange={(coincidentalChoice) => form.updateDraft({ coincidentalChoice })}
-      />
-      <EventActions event={event} onSubmitted={closeIfUnchanged} />
-    </EventFormSheet>
+    <>
+      <EventFormSheet
+        form={form}
+        title={event.type}
+        titlePrefix={{ text: getTeamName(state.game, draft.team), team: draft.team }}
+        subtitle={describeEventStatus(state, event)}
+        createAction={(time) => (isChanged ? createEditAction(event.id, initialDraft, draft, time) : null)}
+        actions={
+          <EventActions event={event} onSubmitted={handleSubmitted} onRequestConfirmation={setConfirmation} />
+        }
+        submitLabel="Save"
+        onClose={onClose}
+      >
+        <PlayerPenaltyTabs event={event} onSelect={(otherId) => form.requestExit(() => onSwitch(otherId))} />
+        <EventFields form={form} />
+        <CoincidentalField
+          eventId={event.id}
+          value={draft.coincidentalChoice}
+          onChange={(coincidentalChoice) => form.updateDraft({ coincidentalChoice })}
+        />
+      </EventFormSheet>
+      {confirmation && (
+        <ConfirmActionDialog
+          {...confirmation}
+          onCancel={() => setConfirmation(null)}
+          onSubmitted={handleSubmitted}
+        />
+      )}
+    </>
   );
 }

@@ -6,6 +6,7 @@ import { ShootoutMarks } from '@/components/game/ShootoutMarks';
 import { useGameState } from '@/contexts/GameContext';
 import { getShootout, SHOOTOUT_ROUND_COUNT } from '@/domain/shootout';
 import { getTeamCode, getTeamName, TEAMS } from '@/domain/teams';
+import { markLeftToRight } from '@/domain/text/bidi';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 
@@ -33,7 +34,7 @@ export function ShootoutBoard({ metrics }: { metrics: ScoreboardMetrics }): Reac
           maxFontSizeMultiplier={1}
           style={[styles.turn, { fontSize: 21 * scale }]}
         >
-          {nextTeam ? `${getTeamName(state.game, nextTeam)} to shoot` : 'Either team starts'}
+          {nextTeam ? markLeftToRight(`${getTeamName(state.game, nextTeam)} to shoot`) : 'Either team starts'}
         </AppText>
         <AppText variant="label" color="textSecondary" maxFontSizeMultiplier={1}>
           {isSuddenDeath ? `Sudden death · ${round}` : `Round ${round} of ${SHOOTOUT_ROUND_COUNT}`}

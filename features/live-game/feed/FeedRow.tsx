@@ -13,7 +13,8 @@ import { useSetOverlay } from '../overlays/LiveOverlayContext';
 import type { FeedRowContent } from './describeFeedItem';
 
 export const FEED_ROW_HEIGHT = sizes.touchTarget;
-const MAX_FONT_SCALE = 1.25;
+/** The largest scale at which two lines fit in a row. */
+const MAX_FONT_SCALE = 1.15;
 
 export const FeedRow = memo(function FeedRow(content: FeedRowContent): ReactElement {
   const { icon, title, detail, timeLabel, team, strength, isUndone, editableEventId } = content;
@@ -31,16 +32,11 @@ export const FeedRow = memo(function FeedRow(content: FeedRowContent): ReactElem
           {...textProps}
           variant="bodyStrong"
           color={isUndone ? 'textSecondary' : 'text'}
-          style={[styles.title, isUndone && styles.undone]}
+          style={isUndone && styles.undone}
         >
           {title}
         </AppText>
-        <AppText
-          {...textProps}
-          variant="caption"
-          color="textSecondary"
-          style={[styles.detail, isUndone && styles.undone]}
-        >
+        <AppText {...textProps} variant="caption" color="textSecondary" style={isUndone && styles.undone}>
           {detail}
         </AppText>
       </View>
@@ -77,9 +73,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   icon: { width: 28, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-  text: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  // The title is truncated first, because the detail holds the player's number.
-  title: { flexShrink: 1 },
-  detail: { maxWidth: '70%' },
+  // In a narrow row, the detail wraps below the title.
+  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   undone: { textDecorationLine: 'line-through' },
 });

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ActionConfirmation } from '@/components/game/ConfirmActionDialog';
 import type { Team } from '@/domain/types';
 
-export type LiveOverlay =
+type LiveOverlay =
   | { kind: 'menu' | 'edit_clock' | 'missed_event' }
   | { kind: 'goal_entry' | 'event_editor'; eventId: string }
   | { kind: 'penalty_picker'; team: Team }
@@ -27,7 +27,7 @@ export function createOverlayStore(): OverlayStore {
   return createStore<LiveOverlay | null>(() => null);
 }
 
-export function holdsInput(overlay: LiveOverlay | null): boolean {
+export function isInputOverlay(overlay: LiveOverlay | null): boolean {
   return overlay !== null && INPUT_KINDS.includes(overlay.kind);
 }
 

@@ -7,7 +7,7 @@ import { formatPenaltyLength, formatPenaltyMinutes } from '@/domain/text/format'
 import type { Game, GameState, Team } from '@/domain/types';
 
 /** Primitive values only, so that a row re-renders only when its text changes. */
-export interface EntryDescription {
+interface EntryDescription {
   eventId: string;
   player: string;
   tag: string;

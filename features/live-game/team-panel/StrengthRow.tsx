@@ -34,6 +34,7 @@ export function StrengthRow({ team, metrics }: { team: Team; metrics: Scoreboard
   const renderCount = (side: Team, count: number): ReactElement => (
     <AppText
       variant="numberSmall"
+      allowFontScaling={false}
       color={side === team ? team : 'textSecondary'}
       style={{ fontSize: (side === team ? 22 : 17) * scale }}
     >

@@ -1,15 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { ConfirmActionDialog, type ActionConfirmation } from '@/components/game/ConfirmActionDialog';
+import type { ActionConfirmation } from '@/components/game/ConfirmActionDialog';
 import { createUndoConfirmation } from '@/components/game/createUndoConfirmation';
 import { useGameState } from '@/contexts/GameContext';
 import { getPenalty, type PlayEvent } from '@/domain/events';
 import { describeEvent } from '@/domain/text/describeEvents';
 import type { GameState } from '@/domain/types';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { spacing } from '@/styles/layout';
+import { sizes, spacing } from '@/styles/layout';
 
 const RELEASE_LABELS = { release_penalty: 'Release now', cancel_release: 'Cancel release' } as const;
 
@@ -32,13 +32,13 @@ function createRestoreConfirmation(state: GameState, event: PlayEvent): ActionCo
 interface EventActionsProps {
   event: PlayEvent;
   onSubmitted: () => void;
+  onRequestConfirmation: (confirmation: ActionConfirmation) => void;
 }
 
 /** Release, undo and restore. They act on the saved event, apart from the draft. */
-export function EventActions({ event, onSubmitted }: EventActionsProps): ReactElement {
+export function EventActions({ event, onSubmitted, onRequestConfirmation }: EventActionsProps): ReactElement {
   const state = useGameState();
   const submitAction = useSubmitAction();
-  const [isConfirming, setIsConfirming] = useState(false);
   const releaseActionType = findReleaseActionType(state, event);
   const confirmation = (event.undone ? createRestoreConfirmation : createUndoConfirmation)(state, event);
 
@@ -61,24 +61,14 @@ export function EventActions({ event, onSubmitted }: EventActionsProps): ReactEl
         tone={event.undone ? 'success' : 'dangerSubtle'}
         size="compact"
         icon={event.undone ? 'arrow-redo' : 'arrow-undo'}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => onRequestConfirmation(confirmation)}
         style={styles.button}
       />
-      {isConfirming && (
-        <ConfirmActionDialog
-          {...confirmation}
-          onCancel={() => setIsConfirming(false)}
-          onSubmitted={() => {
-            setIsConfirming(false);
-            onSubmitted();
-          }}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  button: { flex: 1, minHeight: sizes.touchTarget, gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

@@ -9,7 +9,6 @@ import type { GameAction } from '@/domain/commands/types';
 import { previewAction } from '@/domain/previewAction';
 import { findClockInputError, parseClockInput } from '@/domain/text/clockInput';
 import type { PeriodTime } from '@/domain/types';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { usePlayHaptic } from '@/hooks/usePlayHaptic';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 
@@ -17,10 +16,13 @@ import { PadSheet, type SheetTitleProps } from '../parts/PadSheet';
 import { ActionMessage, SheetMessage } from '../parts/SheetMessage';
 import type { EventForm } from './useEventForm';
 
+const MESSAGE_LINE_COUNT = 3;
+
 interface EventFormSheetProps extends SheetTitleProps {
   form: EventForm;
   /** Returns null when there is nothing to save. */
   createAction: (time: PeriodTime) => GameAction | null;
+  actions?: ReactNode;
   submitLabel: string;
   onClose: () => void;
   children: ReactNode;
@@ -38,13 +40,12 @@ export function EventFormSheet({
   const periodLengthMs = useGameSelector(({ state }) => getPeriodLengthMs(state.game, period));
   const submitAction = useSubmitAction();
   const playHaptic = usePlayHaptic();
-  const lineCount = useIsLandscape() ? 5 : 3;
   const [pendingAction, setPendingAction] = useState<GameAction | null>(null);
 
   const clockMs = parseClockInput(clock);
   const action = clockMs === null ? null : createAction({ period, clockMs });
 
-  function refuseDraft(): void {
+  function rejectDraft(): void {
     playHaptic('warning');
     form.updateDraft({ clock: { ...clock, isAppending: false } });
   }
@@ -52,13 +53,13 @@ export function EventFormSheet({
   function submitPreviewedAction(draftAction: GameAction): void {
     const { state, nowMs } = controller.snapshots.getState();
     const { rejection, outcomeChange } = previewAction(state, draftAction, nowMs);
-    if (rejection) refuseDraft();
+    if (rejection) rejectDraft();
     else if (outcomeChange) setPendingAction(draftAction);
     else if (!submitAction(draftAction).rejection) onClose();
   }
 
   function saveDraft(): void {
-    if (clockMs === null) refuseDraft();
+    if (clockMs === null) rejectDraft();
     else if (action) submitPreviewedAction(action);
     else onClose();
   }
@@ -66,12 +67,20 @@ export function EventFormSheet({
   function renderMessage(): ReactElement {
     if (action)
       return (
-        <ActionMessage action={action} fallback="Nothing else in the game changes." lineCount={lineCount} />
+        <ActionMessage
+          action={action}
+          fallback="Nothing else in the game changes."
+          lineCount={MESSAGE_LINE_COUNT}
+        />
       );
     const error = findClockInputError(clock, { minimumMs: 0, maximumMs: periodLengthMs });
     const tone = error && !clock.isAppending ? 'error' : 'info';
     return (
-      <SheetMessage text={error ?? 'Tap a field, then type on the pad.'} tone={tone} lineCount={lineCount} />
+      <SheetMessage
+        text={error ?? 'Tap a field, then type on the pad.'}
+        tone={tone}
+        lineCount={MESSAGE_LINE_COUNT}
+      />
     );
   }
 
@@ -99,7 +108,7 @@ export function EventFormSheet({
         <ConfirmDialog
           title="Discard changes?"
           message="What you entered here isn't saved yet."
-          actions={[{ label: 'Discard', tone: 'danger', onPress: form.pendingExit.leave }]}
+          actions={[{ label: 'Discard', tone: 'danger', onPress: form.pendingExit.onExit }]}
           cancelLabel="Keep editing"
           accessory={<SmallClockButton />}
           onCancel={form.cancelExit}

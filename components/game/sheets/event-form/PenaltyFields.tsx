@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   player: { width: 104 },
   flexible: { flex: 1 },
   infraction: {
-    minHeight: sizes.button,
+    minHeight: sizes.largeTouchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -9,9 +9,9 @@ export interface EventForm {
   isChanged: boolean;
   updateDraft: (changes: Partial<EventDraft>) => void;
   pressKey: (key: string) => void;
-  /** Calls `leave` at once if nothing is changed; otherwise stores it in `pendingExit` for confirmation. */
-  requestExit: (leave: () => void) => void;
-  pendingExit: { leave: () => void } | null;
+  /** Calls `onExit` at once if nothing is changed; otherwise stores it in `pendingExit` for confirmation. */
+  requestExit: (onExit: () => void) => void;
+  pendingExit: { onExit: () => void } | null;
   cancelExit: () => void;
 }
 
@@ -26,7 +26,7 @@ export function useEventForm(createInitialDraft: () => EventDraft): EventForm {
     isChanged,
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
     pressKey: (key) => setDraft((current) => applyDraftKey(current, key)),
-    requestExit: (leave) => (isChanged ? setPendingExit({ leave }) : leave()),
+    requestExit: (onExit) => (isChanged ? setPendingExit({ onExit }) : onExit()),
     pendingExit,
     cancelExit: () => setPendingExit(null),
   };

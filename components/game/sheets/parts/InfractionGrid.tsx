@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -8,13 +8,15 @@ import { SheetScrollView } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { COMMON_INFRACTIONS, MORE_INFRACTIONS, type Infraction } from '@/domain/infractions';
 import type { GameFormat, PenaltyType } from '@/domain/types';
-import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { colors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
 
 import { formatTypeMinutes, resolvePenaltyType } from './penaltyLengths';
 
 const SHORT_LABELS: Record<string, string> = { unsportsmanlike_conduct: 'Unsportsmanlike' };
+
+/** The window widths below which the longest label needs the condensed typeface, at the default text size. */
+const MIN_REGULAR_WIDTHS = { portrait: 360, landscape: 780 };
 
 interface InfractionGridProps {
   format: GameFormat;
@@ -37,9 +39,14 @@ export const InfractionGrid = memo(function InfractionGrid({
   onSelect,
 }: InfractionGridProps): ReactElement {
   const [isMoreShown, setIsMoreShown] = useState(false);
-  const columnCount = useIsLandscape() ? 3 : 2;
+  const { width, height, fontScale } = useWindowDimensions();
+  const columnCount = width >= sizes.maxContentWidth ? 3 : 2;
+  const isLandscape = width > height;
+  const isCondensed = width < fontScale * MIN_REGULAR_WIDTHS[isLandscape ? 'landscape' : 'portrait'];
+  const rowGap = isLandscape ? spacing.xs : KEY_GAP;
+  const rowHeight = Math.min(width, height) >= sizes.maxContentWidth ? sizes.button : sizes.touchTarget;
   const commonRowCount = Math.ceil((COMMON_INFRACTIONS.length + 1) / columnCount);
-  const minHeight = commonRowCount * (sizes.touchTarget + KEY_GAP) - KEY_GAP;
+  const minHeight = commonRowCount * (rowHeight + rowGap) - rowGap;
 
   const cells = (isMoreShown ? MORE_INFRACTIONS : COMMON_INFRACTIONS).map((infraction) => {
     const minutes = formatTypeMinutes(format, resolvePenaltyType(infraction, selectedType));
@@ -48,10 +55,15 @@ export const InfractionGrid = memo(function InfractionGrid({
         key={infraction.code}
         aria-label={`${infraction.label}, ${minutes} minutes`}
         onPress={() => onSelect(infraction)}
-        style={[styles.cell, styles.infraction]}
+        style={[styles.cell, styles.infraction, isCondensed && styles.condensed]}
         pressedStyle={styles.pressed}
       >
-        <AppText variant="bodyStrong" numberOfLines={2} adjustsFontSizeToFit style={styles.label}>
+        <AppText
+          variant={isCondensed ? 'chip' : 'bodyStrong'}
+          numberOfLines={2}
+          adjustsFontSizeToFit
+          style={styles.label}
+        >
           {SHORT_LABELS[infraction.code] ?? infraction.label}
         </AppText>
         <AppText aria-hidden variant="captionStrong" color="textSecondary">
@@ -79,9 +91,10 @@ export const InfractionGrid = memo(function InfractionGrid({
     <SheetScrollView
       key={String(isMoreShown)}
       indicatorStyle="white"
+      persistentScrollbar
       alwaysBounceVertical={false}
       style={styles.list}
-      contentContainerStyle={[styles.rows, { minHeight }]}
+      contentContainerStyle={{ minHeight, rowGap }}
     >
       {splitIntoRows([...cells, pageButton], columnCount).map((row, index) => (
         <View key={index} style={[styles.row, row.length === 1 && styles.pageButtonRow]}>
@@ -94,7 +107,6 @@ export const InfractionGrid = memo(function InfractionGrid({
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 1 },
-  rows: { gap: KEY_GAP },
   row: { flexGrow: 1, flexDirection: 'row', gap: KEY_GAP },
   pageButtonRow: { flexGrow: 0 },
   cell: {
@@ -108,6 +120,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   infraction: { borderColor: 'transparent', backgroundColor: colors.surfaceRaised },
+  condensed: { paddingHorizontal: KEY_GAP },
   pressed: { backgroundColor: colors.borderStrong },
   label: { flex: 1, fontSize: 15 },
   pageButton: { justifyContent: 'center', borderColor: colors.border },

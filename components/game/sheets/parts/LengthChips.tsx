@@ -5,6 +5,7 @@ import { Chip } from '@/components/Chip';
 import { KEY_GAP } from '@/components/NumberPad';
 import { PENALTY_TYPES } from '@/domain/infractions';
 import type { GameFormat, PenaltyType, Team } from '@/domain/types';
+import { spacing } from '@/styles/layout';
 
 import { formatTypeMinutes } from './penaltyLengths';
 
@@ -44,5 +45,5 @@ export const LengthChips = memo(function LengthChips({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: KEY_GAP },
-  chip: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 2 },
+  chip: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

@@ -41,7 +41,7 @@ export function PadField({
 
 const styles = StyleSheet.create({
   field: {
-    height: sizes.button,
+    height: sizes.largeTouchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

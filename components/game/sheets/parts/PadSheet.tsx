@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { SmallClockButton } from '@/components/game/SmallClockButton';
-import { NumberPad } from '@/components/NumberPad';
+import { KEY_GAP, NumberPad, WIDE_PAD_MIN_WIDTH } from '@/components/NumberPad';
 import { Sheet, SheetScrollView, type SheetProps } from '@/components/Sheet';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useStableCallback } from '@/hooks/useStableCallback';
@@ -12,8 +12,10 @@ import { spacing } from '@/styles/layout';
 export type SheetTitleProps = Pick<SheetProps, 'title' | 'titlePrefix' | 'subtitle'>;
 
 interface PadSheetProps extends SheetTitleProps, Pick<SheetProps, 'onClose' | 'isCloseGuarded'> {
-  /** The fields. They scroll; `message`, the pad and the buttons stay in view. */
+  /** The fields. They scroll; `actions`, `message`, the pad and the buttons stay in view. */
   children: ReactNode;
+  /** Above the fields in portrait, and above the pad in landscape. */
+  actions?: ReactNode;
   message: ReactNode;
   /** In landscape, gives the fields their whole column by moving `message` to the pad's column. */
   isMessageAbovePad?: boolean;
@@ -29,6 +31,7 @@ interface PadSheetProps extends SheetTitleProps, Pick<SheetProps, 'onClose' | 'i
 /** A sheet whose fields are typed on a number pad: below them in portrait, beside them in landscape. */
 export function PadSheet({
   children,
+  actions,
   message,
   isMessageAbovePad = false,
   onKey,
@@ -45,29 +48,32 @@ export function PadSheet({
   return (
     <Sheet {...sheetProps} isScrollable={false} hasCloseButton={false} headerRight={<SmallClockButton />}>
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        {!isLandscape && actions}
         <View style={[styles.body, isLandscape && styles.flexible]}>
           <SheetScrollView
             indicatorStyle="white"
             persistentScrollbar
             alwaysBounceVertical={false}
             style={styles.fields}
-            contentContainerStyle={styles.column}
+            contentContainerStyle={styles.fieldList}
           >
             {children}
           </SheetScrollView>
           {!isMessageAbovePad && message}
         </View>
         <View style={[styles.column, isLandscape && styles.landscapeControls]}>
+          {isLandscape && actions}
           {isMessageAbovePad && message}
           <NumberPad onKey={handleKey} hasDecimalPoint={hasDecimalPoint} />
           <View style={styles.buttons}>
             <Button
               label={cancelLabel}
               tone="secondary"
+              size="compact"
               onPress={onCancel ?? sheetProps.onClose}
               style={styles.flexible}
             />
-            <Button label={submitLabel} onPress={onSubmit} style={styles.flexible} />
+            <Button label={submitLabel} size="compact" onPress={onSubmit} style={styles.flexible} />
           </View>
         </View>
       </View>
@@ -79,8 +85,9 @@ const styles = StyleSheet.create({
   body: { flexShrink: 1, gap: spacing.sm },
   landscapeBody: { flexDirection: 'row', gap: spacing.lg },
   fields: { flexGrow: 0, flexShrink: 1 },
+  fieldList: { gap: KEY_GAP },
   column: { gap: spacing.sm },
-  landscapeControls: { width: '46%', justifyContent: 'flex-end' },
+  landscapeControls: { width: '46%', minWidth: WIDE_PAD_MIN_WIDTH, justifyContent: 'flex-end' },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   flexible: { flex: 1 },
 });

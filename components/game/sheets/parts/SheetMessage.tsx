@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { FieldError } from '@/components/FieldError';
 import { SheetScrollView } from '@/components/Sheet';
 import type { GameAction } from '@/domain/commands/types';
+import { markLeftToRight } from '@/domain/text/bidi';
 import { useActionPreview } from '@/hooks/useActionPreview';
 import { MAX_FONT_SCALES } from '@/styles/typography';
 
@@ -13,14 +14,16 @@ const LINE_HEIGHT = 18;
 interface SheetMessageProps {
   text: string;
   tone?: 'info' | 'warning' | 'error';
-  /** The fixed height, so that the sheet does not resize while typing. Longer text scrolls. */
+  /** Sets the height, so that the sheet does not resize while typing. Longer text scrolls. */
   lineCount: number;
 }
 
 export function SheetMessage({ text, tone = 'info', lineCount }: SheetMessageProps): ReactElement {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.caption);
+  // Large text gets fewer lines, which leaves the fields their height.
+  const height = Math.ceil(lineCount / fontScale) * LINE_HEIGHT * fontScale;
   return (
-    <View style={{ height: lineCount * LINE_HEIGHT * fontScale }}>
+    <View style={[styles.container, { height }]}>
       <SheetScrollView
         indicatorStyle="white"
         persistentScrollbar
@@ -31,7 +34,7 @@ export function SheetMessage({ text, tone = 'info', lineCount }: SheetMessagePro
           <FieldError message={text} />
         ) : (
           <AppText variant="caption" color={tone === 'warning' ? 'stopped' : 'textSecondary'} align="center">
-            {text}
+            {markLeftToRight(text)}
           </AppText>
         )}
       </SheetScrollView>
@@ -64,5 +67,6 @@ export function ActionMessage({
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

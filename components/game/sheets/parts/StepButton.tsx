@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { colors } from '@/styles/colors';
-import { radii } from '@/styles/layout';
+import { radii, sizes, spacing } from '@/styles/layout';
 
 interface StepButtonProps {
   label: string;
@@ -34,7 +34,8 @@ export function StepButton({ label, caption, accessibilityLabel, onPress }: Step
 
 const styles = StyleSheet.create({
   button: {
-    width: 50,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
