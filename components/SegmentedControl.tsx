@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { colors } from '@/styles/colors';
-import { radii, sizes, spacing } from '@/styles/layout';
+import { radii, sizes } from '@/styles/layout';
 import { MAX_FONT_SCALES } from '@/styles/typography';
 
 export interface SegmentOption<Value> {

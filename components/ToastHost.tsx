@@ -102,7 +102,13 @@ const styles = StyleSheet.create({
   errorToast: { borderColor: colors.danger, backgroundColor: colors.dangerSurface },
   // A long message widens the toast, because a taller one would reach the team buttons.
   landscapeToast: { width: 'auto', minWidth: 340 },
-  message: { flexShrink: 1, marginRight: 'auto', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  message: {
+    flexShrink: 1,
+    marginRight: 'auto',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   button: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

@@ -30,7 +30,7 @@ export const typography = StyleSheet.create({
   captionStrong: createTextStyle(fontFamilies.semiBold, 14),
   numberSmall: createTextStyle(fontFamilies.condensedBold, 20),
   number: createTextStyle(fontFamilies.condensedBold, 25),
-  numberLarge: createTextStyle(fontFamilies.condensedBold, 36),
+  numberLarge: createTextStyle(fontFamilies.condensedBold, 32),
   score: createTextStyle(fontFamilies.condensedBold, 64),
 });
 

@@ -25,12 +25,13 @@ export function ShootoutBoard({ metrics }: { metrics: ScoreboardMetrics }): Reac
 
   return (
     <View style={[styles.board, { borderColor: colors[nextTeam ?? 'stopped'] }]}>
-      <View style={styles.heading}>
+      <View style={!metrics.isLandscape && styles.inlineHeading}>
         <AppText
           role="heading"
           variant="numberSmall"
           color={nextTeam ?? 'stopped'}
           numberOfLines={1}
+          ellipsizeMode="middle"
           maxFontSizeMultiplier={1}
           style={[styles.turn, { fontSize: 21 * scale }]}
         >
@@ -81,8 +82,8 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     backgroundColor: colors.surfaceSunken,
   },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  turn: { flex: 1 },
+  inlineHeading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  turn: { flexShrink: 1, marginRight: 'auto' },
   row: { flexDirection: 'row', alignItems: 'center' },
   goals: { flexGrow: 1 },
 });
