@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonTone } from '@/components/Button';
+import { DismissArea } from '@/components/DismissArea';
 import { Overlay } from '@/components/Overlay';
 import { markLeftToRight } from '@/domain/text/bidi';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -51,13 +52,7 @@ export function ConfirmDialog({
   return (
     <Overlay onDismiss={onCancel}>
       <Animated.View entering={FADE_IN} style={[styles.backdrop, { paddingVertical }]}>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onCancel}
-          style={StyleSheet.absoluteFill}
-        />
+        <DismissArea onPress={onCancel} />
         <View
           role="alertdialog"
           aria-label={title}

@@ -1,12 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/styles/layout';
 
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.row}>

@@ -1,13 +1,17 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DismissArea } from '@/components/DismissArea';
+import { useCurrentToast } from '@/contexts/ToastContext';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { colors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
 
 const MAX_LANDSCAPE_WIDTH = 860;
+/** Keeps the clock button of a full-height sheet out from under a toast, which is as wide as a portrait screen. */
+const TOAST_CLEARANCE = 56;
 const OPEN_DISTANCE = 32;
 const OPEN_ANIMATION = { duration: 140, easing: Easing.out(Easing.cubic) };
 
@@ -20,21 +24,17 @@ interface SheetFrameProps {
 /** The visible surface of a sheet, at the bottom of `SheetHost`. A tap above it closes the sheet. */
 export function SheetFrame({ accessibilityLabel, onClose, children }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const maxWidth = useIsLandscape() ? MAX_LANDSCAPE_WIDTH : sizes.maxContentWidth;
+  const isLandscape = useIsLandscape();
+  const paddingTop = useCurrentToast() && !isLandscape ? TOAST_CLEARANCE : 0;
+  const maxWidth = isLandscape ? MAX_LANDSCAPE_WIDTH : sizes.maxContentWidth;
   const offsetY = useSharedValue(OPEN_DISTANCE);
   const openStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   useEffect(() => offsetY.set(withTiming(0, OPEN_ANIMATION)), [offsetY]);
 
   return (
-    <View style={[styles.frame, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
+    <View style={[styles.frame, { paddingTop, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <DismissArea onPress={onClose} />
       <Animated.View
         role="dialog"
         aria-label={accessibilityLabel}

@@ -8,7 +8,7 @@ import { sizes, spacing } from '@/styles/layout';
 /** Sizes depend on the window alone, so no change in the game moves the clock or a team button. */
 export interface ScoreboardMetrics {
   isLandscape: boolean;
-  /** 1 on phones, and up to `MAXIMUM_SCALE` on tablets. */
+  /** 1 on phones, and up to `MAX_SCALE` on tablets. */
   scale: number;
   edgePadding: number;
   clockHeight: number;
@@ -19,7 +19,7 @@ export interface ScoreboardMetrics {
   goalButtonHeight: number;
 }
 
-const MAXIMUM_SCALE = 1.5;
+const MAX_SCALE = 1.5;
 /** The content area of a 390×844 phone, for which the sizes below are chosen. */
 const REFERENCE_AREA = { portrait: { width: 358, height: 763 }, landscape: { width: 750, height: 361 } };
 /** The width of `00:00` in em, with its margins. */
@@ -32,7 +32,7 @@ function clampNumber(value: number, minimum: number, maximum: number): number {
 function computeMetrics(width: number, height: number, edgePadding: number): ScoreboardMetrics {
   const isLandscape = width > height;
   const reference = REFERENCE_AREA[isLandscape ? 'landscape' : 'portrait'];
-  const heightRatio = Math.min(height / reference.height, MAXIMUM_SCALE);
+  const heightRatio = Math.min(height / reference.height, MAX_SCALE);
   const scale = Math.max(1, Math.min(width / reference.width, heightRatio));
   const adjustButtonWidth = 52 * scale;
   const panelWidth = isLandscape ? Math.max(width * 0.265, 164) : (width - spacing.sm) / 2;

@@ -72,3 +72,13 @@ test('a goal in 2OT ends a playoff game', async () => {
 
   expect(screen.getByText('Final · 2OT')).toBeOnTheScreen();
 });
+
+test('one minor each in 4-on-4 overtime can be played 3v3', async () => {
+  await renderGame(
+    createTestGame({ otSkaterCount: 4 }).addPenalty('OT 4:00', 'home', 3).addPenalty('4:00', 'away', 8),
+  );
+
+  await pressButton('Hawks #3 Tripping, in the box');
+
+  expect(screen.getByRole('radio', { name: 'Play 3v3' })).toBeOnTheScreen();
+});

@@ -8,10 +8,20 @@ import { createAppContainer, type AppContainer } from '@/services/createAppConta
 import type { TestGame } from '../createTestGame';
 import { createTestDevice, type TestDevice } from '../fakes/createTestDevice';
 
-/** Lets the pending writes, queries and navigation finish. */
+type RenderedNode = NonNullable<ReturnType<typeof screen.toJSON>> | string;
+
+/** The native renderer rejects a string whose parent is not a Text; the test renderer accepts it. */
+function listStringsOutsideText(node: RenderedNode): string[] {
+  if (typeof node === 'string') return [node];
+  if (Array.isArray(node)) return node.flatMap(listStringsOutsideText);
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(listStringsOutsideText);
+}
+
+/** Lets the pending writes, queries and navigation finish, and fails if a phone could not render the result. */
 export async function waitForIdle() {
   await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(50));
+  expect(listStringsOutsideText(screen.toJSON() ?? [])).toEqual([]);
 }
 
 /** Renders the real routes above `container`, as the component that `createAppRoot` returns does. */

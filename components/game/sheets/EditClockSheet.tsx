@@ -7,7 +7,7 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 
 import { CLOCK_MESSAGE_LINE_COUNT, ClockInputSheet } from './parts/ClockInputSheet';
 import { getDisplayedClockMs } from './parts/getDisplayedClockMs';
-import { ActionMessage } from './parts/SheetMessage';
+import { ActionMessage } from './parts/ActionMessage';
 
 function ClockEditMessage({ clockMs }: { clockMs: number }): ReactElement {
   const summary = useGameSelector((snapshot) =>

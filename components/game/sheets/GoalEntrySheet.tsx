@@ -13,7 +13,8 @@ import { clearRepeatedNumbers, createGoalDraft, getGoalDetails, type GoalDraft }
 import { GoalFields } from './parts/GoalFields';
 import { PadSheet } from './parts/PadSheet';
 import { pickChanges } from './parts/pickChanges';
-import { ActionMessage, SheetMessage } from './parts/SheetMessage';
+import { ActionMessage } from './parts/ActionMessage';
+import { SheetMessage } from './parts/SheetMessage';
 import { useCloseWhen } from './parts/useCloseWhen';
 
 const HINT = 'After a one-digit number, tap the next field.';

@@ -8,7 +8,7 @@ import { formatClockAmount, formatPeriod, formatPeriodName } from '@/domain/text
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 
 import { CLOCK_MESSAGE_LINE_COUNT, ClockInputSheet } from './parts/ClockInputSheet';
-import { ActionMessage } from './parts/SheetMessage';
+import { ActionMessage } from './parts/ActionMessage';
 
 const MINIMUM_RESTORED_MS = 100;
 

@@ -14,7 +14,7 @@ import { PenaltyRow } from './PenaltyRow';
 const ROW_GAP = spacing.xs;
 /** Half a row shows that an overfull box scrolls. */
 const VISIBLE_ROW_COUNT = 3.5;
-const MAXIMUM_STRIP_HEIGHT = VISIBLE_ROW_COUNT * (sizes.touchTarget + ROW_GAP);
+const MAX_STRIP_HEIGHT = VISIBLE_ROW_COUNT * (sizes.touchTarget + ROW_GAP);
 
 /** Running penalties first, so that they stay in view when the box is overfull. */
 function listEntryKeys(state: GameState, team: Team): string[] {
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    maxHeight: MAXIMUM_STRIP_HEIGHT,
+    maxHeight: MAX_STRIP_HEIGHT,
   },
   column: { flex: 1 },
   rows: { gap: ROW_GAP },

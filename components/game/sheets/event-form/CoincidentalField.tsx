@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
 import { useGameState } from '@/contexts/GameContext';
+import { findPlayEvent } from '@/domain/events';
 import { findStoppage } from '@/domain/penalty-box/getPenaltyBox';
+import { getFullSkaterCount } from '@/domain/penalty-box/skaters';
 import { formatSkaters } from '@/domain/text/format';
 import type { CoincidentalChoice } from '@/domain/types';
 
@@ -18,14 +20,15 @@ interface CoincidentalFieldProps {
 export function CoincidentalField({ eventId, value, onChange }: CoincidentalFieldProps): ReactElement | null {
   const state = useGameState();
   const stoppage = findStoppage(state, eventId);
-  if (!stoppage) return null;
+  const event = findPlayEvent(state, eventId);
+  if (!stoppage || !event) return null;
 
   const options: SegmentOption<CoincidentalChoice>[] = [
     { value: 'separate', label: 'Separate' },
     { value: 'substitute', label: 'Substitute' },
   ];
   if (stoppage.allowsFourOnFour) {
-    const skaterCount = state.game.skaters - 1;
+    const skaterCount = getFullSkaterCount(state.game, event.period) - 1;
     options.push({
       value: 'four_on_four',
       label: `Play ${formatSkaters({ home: skaterCount, away: skaterCount })}`,

@@ -13,7 +13,8 @@ import { usePlayHaptic } from '@/hooks/usePlayHaptic';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 
 import { PadSheet, type SheetTitleProps } from '../parts/PadSheet';
-import { ActionMessage, SheetMessage } from '../parts/SheetMessage';
+import { ActionMessage } from '../parts/ActionMessage';
+import { SheetMessage } from '../parts/SheetMessage';
 import type { EventForm } from './useEventForm';
 
 const MESSAGE_LINE_COUNT = 3;

@@ -1,7 +1,7 @@
 import { synchronizeClock } from '@/domain/advanceGame';
 import { findReopenablePeriod } from '@/domain/commands/periodCommands';
 import { getPenalty, type PlayEvent } from '@/domain/events';
-import { clampPeriodTime, getLatestTime } from '@/domain/gameTime';
+import { getEventTime, getLatestTime } from '@/domain/gameTime';
 import { getDefaultPenaltyType, getInfraction, type Infraction } from '@/domain/infractions';
 import { findStoppage } from '@/domain/penalty-box/getPenaltyBox';
 import { applyClockKey, createClockInput, type ClockInput } from '@/domain/text/clockInput';
@@ -76,7 +76,7 @@ export function createMissedEventDraft(state: GameState, nowMs: number): EventDr
 }
 
 export function createEventDraft(state: GameState, event: PlayEvent): EventDraft {
-  const blankDraft = createBlankDraft(clampPeriodTime(event, getLatestTime(state)));
+  const blankDraft = createBlankDraft(getEventTime(state, event));
   return {
     ...blankDraft,
     type: event.type,

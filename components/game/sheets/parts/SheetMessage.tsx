@@ -4,9 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { FieldError } from '@/components/FieldError';
 import { SheetScrollView } from '@/components/Sheet';
-import type { GameAction } from '@/domain/commands/types';
 import { markLeftToRight } from '@/domain/text/bidi';
-import { useActionPreview } from '@/hooks/useActionPreview';
 import { MAX_FONT_SCALES } from '@/styles/typography';
 
 const LINE_HEIGHT = 18;
@@ -39,30 +37,6 @@ export function SheetMessage({ text, tone = 'info', lineCount }: SheetMessagePro
         )}
       </SheetScrollView>
     </View>
-  );
-}
-
-interface ActionMessageProps {
-  action: GameAction;
-  /** Precedes the effects. */
-  summary?: string;
-  /** Shown when the action has no effect to describe. */
-  fallback?: string;
-  lineCount: number;
-}
-
-/** What `action` would do, or why it would be refused. A running clock re-renders only this component. */
-export function ActionMessage({
-  action,
-  summary,
-  fallback = '',
-  lineCount,
-}: ActionMessageProps): ReactElement {
-  const { rejection, outcomeChange, effects } = useActionPreview(action);
-  if (rejection) return <SheetMessage text={rejection} tone="error" lineCount={lineCount} />;
-  const text = [summary, outcomeChange, ...effects].filter(Boolean).join(' ');
-  return (
-    <SheetMessage text={text || fallback} tone={outcomeChange ? 'warning' : 'info'} lineCount={lineCount} />
   );
 }
 
