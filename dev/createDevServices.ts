@@ -17,6 +17,13 @@ export function createDevServices(options: LaunchOptions): Services {
   return {
     ...services,
     store,
+    orientation: {
+      // Live Game allows rotation in an effect, so an error here reaches the error boundary.
+      setRotationAllowed(isAllowed) {
+        if (isAllowed) throwIfEnabled(options.failures, 'failRender');
+        services.orientation.setRotationAllowed(isAllowed);
+      },
+    },
     shareSheet: {
       async shareText(text) {
         throwIfEnabled(options.failures, 'failShare');

@@ -4,6 +4,8 @@ export interface Failures {
   failReads: boolean;
   failWrites: boolean;
   failShare: boolean;
+  failRender: boolean;
+  stallReads: boolean;
 }
 
 export function throwIfEnabled(failures: Failures, name: keyof Failures): void {

@@ -19,6 +19,8 @@ export function readLaunchOptions(): LaunchOptions {
       failReads: query.failReads === '1',
       failWrites: query.failWrites === '1',
       failShare: query.failShare === '1',
+      failRender: query.failRender === '1',
+      stallReads: query.stallReads === '1',
     },
   };
 }

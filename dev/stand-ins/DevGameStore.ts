@@ -30,12 +30,12 @@ export class DevGameStore extends SqliteGameStore {
   }
 
   override async loadGame(gameId: string): Promise<GameState | null> {
-    this.simulateFailure('failReads');
+    await this.simulateReadFailures();
     return super.loadGame(gameId);
   }
 
   override async listFinishedGames(request: GamePageRequest): Promise<Game[]> {
-    this.simulateFailure('failReads');
+    await this.simulateReadFailures();
     return super.listFinishedGames(request);
   }
 
@@ -55,6 +55,11 @@ export class DevGameStore extends SqliteGameStore {
     const startCount = this.writeCount;
     await this.loadSettings();
     if (this.writeCount > startCount) await this.waitForWrites();
+  }
+
+  private async simulateReadFailures(): Promise<void> {
+    this.simulateFailure('failReads');
+    if (this.isSeedingComplete && this.launchOptions.failures.stallReads) await new Promise(() => undefined);
   }
 
   private simulateFailure(name: keyof Failures): void {

@@ -1,3 +1,5 @@
+import { test as baseTest } from '@playwright/test';
+
 import { expect, test } from '../fixtures';
 import { captureScene, openScene } from './scenes';
 
@@ -16,3 +18,20 @@ for (const [sceneName, [url, expectedHeading]] of Object.entries(SCENES)) {
     await captureScene(page, sceneName);
   });
 }
+
+const LOADING_URLS = { home: '/?', history: '/history?', summary: '/summary/sample?seed=final&' };
+
+for (const [screenName, url] of Object.entries(LOADING_URLS)) {
+  test(`${screenName} loading`, async ({ page }) => {
+    await openScene(page, `${url}stallReads=1`);
+    await expect(page.getByRole('progressbar').last()).toBeVisible();
+    await captureScene(page, `${screenName}-loading`);
+  });
+}
+
+// React logs the error that the boundary catches, which the usual fixture would reject.
+baseTest('render-error', async ({ page }) => {
+  await openScene(page, '/game/sample?seed=new&failRender=1');
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await captureScene(page, 'render-error');
+});

@@ -19,5 +19,7 @@ export async function openScene(page: Page, url: string) {
 export async function captureScene(page: Page, sceneName: string): Promise<void> {
   const sizeName = test.info().project.name.replace('screenshots-', '');
   await page.evaluate(() => document.fonts.ready);
+  // Deferred content renders before the page goes idle.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })));
   await page.screenshot({ path: `screenshots/${sizeName}/${sceneName}.png`, animations: 'disabled' });
 }
