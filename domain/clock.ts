@@ -38,6 +38,13 @@ export function roundUpToSecond(durationMs: number): number {
   return Math.ceil(durationMs / 1000) * 1000;
 }
 
+/** The value that the main clock's digits show: whole seconds, or tenths under a minute. */
+export function roundUpToClockDigit(remainingMs: number): number {
+  return remainingMs > TENTHS_THRESHOLD_MS
+    ? roundUpToSecond(remainingMs)
+    : Math.ceil(remainingMs / 100) * 100;
+}
+
 /** Time until the main clock or a penalty countdown shows another digit. */
 export function getMsUntilDigitChange(remainingMs: number): number {
   const stepMs = remainingMs > 60_000 ? 1000 : 100;

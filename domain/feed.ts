@@ -27,7 +27,7 @@ function isListed({ type, undone }: GameEvent): boolean {
   return type === 'goal' || type === 'shot' || type === 'penalty' || type === 'period_end';
 }
 
-function continuesAdjustment(previous: GameEvent, event: GameEvent): boolean {
+function isConsecutiveAdjustment(previous: GameEvent, event: GameEvent): boolean {
   const isSamePhase = previous.period === event.period && previous.gameStatus === event.gameStatus;
   return previous.type === 'clock_adjust' && event.type === 'clock_adjust' && isSamePhase;
 }
@@ -38,7 +38,7 @@ export const getFeed = memoize((state: GameState): FeedItem[] => {
   const items: FeedItem[] = [];
   for (const event of state.events.filter(isListed)) {
     const previous = items.at(-1);
-    const merged = previous && continuesAdjustment(previous.event, event) ? items.pop() : undefined;
+    const merged = previous && isConsecutiveAdjustment(previous.event, event) ? items.pop() : undefined;
     const adjustments = event.type === 'clock_adjust' ? [...(merged?.adjustments ?? []), event] : [];
     items.push({
       event,

@@ -1,6 +1,6 @@
 import { getRemainingMs } from '../clock';
 import type { GameState, Team } from '../types';
-import { getPenaltyBox } from './getPenaltyBox';
+import { findBoxEntry, getPenaltyBox } from './getPenaltyBox';
 
 /** Game time since the moment that `getPenaltyBox` describes. It stays 0 during an intermission. */
 function getElapsedMs({ game }: GameState, nowMs: number): number {
@@ -9,7 +9,7 @@ function getElapsedMs({ game }: GameState, nowMs: number): number {
 
 /** The total time that one player in the box has left. Requires `state` to be advanced to `nowMs`. */
 export function getEntryRemainingMs(state: GameState, team: Team, entryKey: string, nowMs: number): number {
-  const entry = getPenaltyBox(state).entries[team].find(({ key }) => key === entryKey);
+  const entry = findBoxEntry(state, team, entryKey);
   if (!entry) return 0;
   return entry.remainingMs - (entry.isRunning ? getElapsedMs(state, nowMs) : 0);
 }

@@ -1,9 +1,16 @@
 import { memoize } from '../memoize';
 import { comparePeriodTimes, listEvents } from '../events';
 import { clampPeriodTime, convertToGameTimeMs, getLatestTime, getPeriodSpans } from '../gameTime';
-import type { GameEvent, GameState, PeriodTime } from '../types';
+import type { GameEvent, GameState, PeriodTime, Team } from '../types';
 import { computePenaltyBox } from './computePenaltyBox';
-import type { CoincidentalStoppage, GoalInput, PenaltyBox, PenaltyInput, ReleaseInput } from './types';
+import type {
+  BoxEntry,
+  CoincidentalStoppage,
+  GoalInput,
+  PenaltyBox,
+  PenaltyInput,
+  ReleaseInput,
+} from './types';
 
 interface TimedEvent {
   event: GameEvent;
@@ -69,6 +76,10 @@ export const getPenaltyBox = memoize((state: GameState): PenaltyBox => {
     period: game.status === 'intermission' ? game.currentPeriod + 1 : game.currentPeriod,
   });
 }, boxCache);
+
+export function findBoxEntry(state: GameState, team: Team, playerKey: string): BoxEntry | undefined {
+  return getPenaltyBox(state).entries[team].find(({ key }) => key === playerKey);
+}
 
 export function findStoppage(state: GameState, eventId: string): CoincidentalStoppage | undefined {
   return getPenaltyBox(state).stoppages.find(({ eventIds }) => eventIds.includes(eventId));

@@ -1,6 +1,6 @@
 import { getPenalty, type PlayEvent } from '../events';
 import { getEventTime } from '../gameTime';
-import { getPenaltyBox } from '../penalty-box/getPenaltyBox';
+import { findBoxEntry, getPenaltyBox } from '../penalty-box/getPenaltyBox';
 import { getPlayerKey } from '../penalty-box/segments';
 import type { Game, GameState } from '../types';
 import { formatPlayerNumber, STRENGTH_NAMES } from './describeEvents';
@@ -15,13 +15,12 @@ const PENALTY_STATUS_NAMES = {
 
 /** `power play · #27 leaves the box`. */
 export function describeGoalEffect(state: GameState, eventId: string): string {
-  const box = getPenaltyBox(state);
-  const { strength = 'even', releasedEventId = null } = box.goals.get(eventId) ?? {};
+  const { strength = 'even', releasedEventId = null } = getPenaltyBox(state).goals.get(eventId) ?? {};
   if (releasedEventId === null) return STRENGTH_NAMES[strength];
 
   const penalty = getPenalty(state, releasedEventId);
   const player = formatPlayerNumber(penalty.playerNumber) || 'a player';
-  const staysInBox = box.entries[penalty.team].some(({ key }) => key === getPlayerKey(penalty));
+  const staysInBox = findBoxEntry(state, penalty.team, getPlayerKey(penalty)) !== undefined;
   const release = staysInBox ? `one minor ends for ${player}` : `${player} leaves the box`;
   return `${STRENGTH_NAMES[strength]} · ${release}`;
 }

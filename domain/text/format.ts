@@ -1,4 +1,4 @@
-import { isOvertime, REGULATION_PERIOD_COUNT, TENTHS_THRESHOLD_MS } from '../clock';
+import { isOvertime, REGULATION_PERIOD_COUNT, roundUpToClockDigit, TENTHS_THRESHOLD_MS } from '../clock';
 import type { Game, GameResult, PeriodTime, PerTeam } from '../types';
 
 const REGULATION_PERIOD_LABELS = ['1st', '2nd', '3rd'];
@@ -18,7 +18,7 @@ export function formatCountdown(remainingMs: number): string {
 /** The main clock: `m:ss`, or `ss.t` under a minute. */
 export function formatClockTime(remainingMs: number): string {
   if (remainingMs > TENTHS_THRESHOLD_MS) return formatCountdown(remainingMs);
-  return (Math.ceil(remainingMs / 100) / 10).toFixed(1);
+  return (roundUpToClockDigit(remainingMs) / 1000).toFixed(1);
 }
 
 /** For screen readers. A running time is given in minutes, so that ticks are not announced. */

@@ -20,7 +20,7 @@ import { useSetOverlay } from './overlays/LiveOverlayContext';
 import { PenaltyColumn, PenaltyStrip } from './penalty-strip/PenaltyStrip';
 import { PromptArea, useBannerTargetId } from './PromptArea';
 import { TeamPanel } from './team-panel/TeamPanel';
-import { useAnnouncements } from './useAnnouncements';
+import { useGameAnnouncements } from './useGameAnnouncements';
 import { useScoreboardMetrics, type ScoreboardMetrics } from './useScoreboardMetrics';
 
 interface LayoutProps {
@@ -35,7 +35,7 @@ export function Scoreboard(): ReactElement {
   const setOverlay = useSetOverlay();
   const isShootout = useGameSelector(({ state }) => state.game.status === 'shootout');
   const Layout = metrics.isLandscape ? LandscapeLayout : PortraitLayout;
-  useAnnouncements();
+  useGameAnnouncements();
 
   return (
     <Screen

@@ -3,6 +3,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useGameController } from '@/contexts/GameContext';
 import type { GameEvent, GameState } from '@/domain/types';
 
+/** The events of `state` that `other` does not have at the same index. */
+function listChangedEvents(state: GameState, other: GameState): GameEvent[] {
+  return state.events.filter((event, index) => event !== other.events[index]);
+}
+
 /** Calls `onEvent` for each event that a command or deadline adds while the caller is mounted. */
 export function useNewEvents(onEvent: (event: GameEvent, state: GameState) => void): void {
   const controller = useGameController();
@@ -12,9 +17,9 @@ export function useNewEvents(onEvent: (event: GameEvent, state: GameState) => vo
     () =>
       controller.snapshots.subscribe(({ state }, { state: previous }) => {
         if (state === previous) return;
-        const changedEvents = state.events.filter((event, index) => event !== previous.events[index]);
-        for (const event of changedEvents) {
-          if (!previous.events.some(({ id }) => id === event.id)) handleEvent(event, state);
+        const knownIds = new Set(listChangedEvents(previous, state).map(({ id }) => id));
+        for (const event of listChangedEvents(state, previous)) {
+          if (!knownIds.has(event.id)) handleEvent(event, state);
         }
       }),
     [controller],

@@ -1,5 +1,5 @@
 import { getInfraction } from '@/domain/infractions';
-import { getPenaltyBox } from '@/domain/penalty-box/getPenaltyBox';
+import { findBoxEntry } from '@/domain/penalty-box/getPenaltyBox';
 import type { BoxEntry } from '@/domain/penalty-box/types';
 import { getTeamCode, getTeamName } from '@/domain/teams';
 import { describePenalty, formatPlayerNumber } from '@/domain/text/describeEvents';
@@ -27,7 +27,7 @@ function getTag(game: Game, { isRunning, isCoincidental, followingPenalties }: B
 }
 
 export function describeEntry(state: GameState, team: Team, entryKey: string): EntryDescription | null {
-  const entry = getPenaltyBox(state).entries[team].find(({ key }) => key === entryKey);
+  const entry = findBoxEntry(state, team, entryKey);
   if (!entry) return null;
 
   const { game } = state;

@@ -6,7 +6,7 @@ import { formatPeriodName } from '@/domain/text/format';
 import { useNewEvents } from './useNewEvents';
 
 /** Tells a screen reader about goals and period ends. */
-export function useAnnouncements(): void {
+export function useGameAnnouncements(): void {
   useNewEvents(({ type, team, period }, { game }) => {
     const score = `${game.homeName} ${game.homeScore}, ${game.awayName} ${game.awayScore}.`;
     if (type === 'goal' && team) {
