@@ -146,8 +146,9 @@ test('12. Offline and delete', async ({ page, context }) => {
   await page.goto('/history?seed=final');
   const row = getButton(page, /^Hawks 2, Wolves 1/);
   await row.waitFor();
-  // A browser fetches each font on first use, whereas a phone has them in the bundle.
+  // A browser fetches the fonts and the horn late, whereas a phone has them in the bundle.
   await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
 
   await row.click();

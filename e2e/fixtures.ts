@@ -9,7 +9,8 @@ export const test = base.extend({
     const appOrigin = new URL(String(baseURL)).origin;
 
     page.on('console', (message) => {
-      if (message.type() === 'error') violations.push(`Console error: ${message.text()}`);
+      if (message.type() === 'error')
+        violations.push(`Console error: ${message.text()} (${message.location().url})`);
     });
     page.on('pageerror', (error) => violations.push(`Page error: ${error.message}`));
     page.context().on('request', (request) => {

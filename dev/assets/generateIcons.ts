@@ -50,7 +50,6 @@ const PNG_BY_PATH = {
   'assets/adaptive-icon-foreground.png': renderPng(drawLogo(0.5), 1024),
   'assets/adaptive-icon-monochrome.png': renderPng(drawLogo(0.5, MONOCHROME_COLORS), 1024),
   'assets/splash-icon.png': renderPng(drawLogo(0.64), 1024),
-  'dev/favicon.png': renderPng(BACKGROUND + drawLogo(0.88), 96),
 };
 
 for (const [relativePath, png] of Object.entries(PNG_BY_PATH)) {

@@ -4,6 +4,8 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Stoptime</title>
+    <!-- An empty icon stops the browser from requesting one at a time of its own choosing. -->
+    <link rel="icon" href="data:," />
     <style>
       html,
       body,
