@@ -3,11 +3,20 @@ const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
 };
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
+/** The preset's Babel transform with React Compiler, which `app.json` enables for the app's bundles. */
+function createCompilerTransform(platform) {
+  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPT_PATTERN];
+  return [transformer, { ...options, caller: { ...options.caller, supportsReactCompiler: true } }];
+}
+
 function createScreenProject(platform) {
   return {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: { [SCRIPT_PATTERN]: createCompilerTransform(platform) },
     testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],

@@ -4,6 +4,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import type { OpeningPressProps } from '@/hooks/usePressPreparation';
 import { colors, type ColorName } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
 import { MAX_FONT_SCALES } from '@/styles/typography';
@@ -19,9 +20,8 @@ const TONE_COLORS: Record<ButtonTone, { backgroundColor: string; content: ColorN
   link: { backgroundColor: 'transparent', content: 'link' },
 };
 
-interface ButtonProps {
+interface ButtonProps extends OpeningPressProps {
   label: string;
-  onPress: () => void;
   tone?: ButtonTone;
   size?: 'regular' | 'compact';
   icon?: IconName;

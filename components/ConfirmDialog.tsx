@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonTone } from '@/components/Button';
 import { DismissArea } from '@/components/DismissArea';
-import { Overlay } from '@/components/Overlay';
+import { Overlay } from '@/components/overlay/Overlay';
 import { markLeftToRight } from '@/domain/text/bidi';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { colors } from '@/styles/colors';

@@ -3,13 +3,13 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
+import type { OpeningPressProps } from '@/hooks/usePressPreparation';
 import { colors } from '@/styles/colors';
 import { radii, sizes } from '@/styles/layout';
 
-interface IconButtonProps {
+interface IconButtonProps extends OpeningPressProps {
   icon: IconName;
   accessibilityLabel: string;
-  onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }

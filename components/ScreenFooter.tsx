@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useOverlayActions } from '@/components/OverlayContext';
+import { useOverlayActions } from '@/components/overlay/OverlayContext';
 import { spacing } from '@/styles/layout';
 
 /** Reports its height while its screen has focus, so that a toast sits above it. */

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native-actions-sheet';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
-import { Overlay } from '@/components/Overlay';
+import { Overlay } from '@/components/overlay/Overlay';
 import { SheetFrame } from '@/components/SheetFrame';
 import { isolateText, markLeftToRight } from '@/domain/text/bidi';
 import type { Team } from '@/domain/types';

@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DismissArea } from '@/components/DismissArea';
+import { OverlayVisibilityContext } from '@/components/overlay/OverlayContext';
 import { useCurrentToast } from '@/contexts/ToastContext';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { colors } from '@/styles/colors';
@@ -23,6 +24,7 @@ interface SheetFrameProps {
 
 /** The visible surface of a sheet, at the bottom of `SheetHost`. A tap above it closes the sheet. */
 export function SheetFrame({ accessibilityLabel, onClose, children }: SheetFrameProps): ReactElement {
+  const isVisible = use(OverlayVisibilityContext);
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const paddingTop = useCurrentToast() && !isLandscape ? TOAST_CLEARANCE : 0;
@@ -30,7 +32,9 @@ export function SheetFrame({ accessibilityLabel, onClose, children }: SheetFrame
   const offsetY = useSharedValue(OPEN_DISTANCE);
   const openStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
-  useEffect(() => offsetY.set(withTiming(0, OPEN_ANIMATION)), [offsetY]);
+  useEffect(() => {
+    if (isVisible) offsetY.set(withTiming(0, OPEN_ANIMATION));
+  }, [isVisible, offsetY]);
 
   return (
     <View style={[styles.frame, { paddingTop, paddingLeft: insets.left, paddingRight: insets.right }]}>

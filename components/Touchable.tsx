@@ -9,8 +9,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { Deferred } from '@/components/Deferred';
 import { LongPressArea } from '@/components/LongPressArea';
 import { usePlayHaptic } from '@/hooks/usePlayHaptic';
+import { usePressPreparation, type PressPreparation } from '@/hooks/usePressPreparation';
 import type { HapticCue } from '@/services/types';
 import { opacities } from '@/styles/layout';
 
@@ -27,6 +29,7 @@ type TouchableProps = Omit<PressableProps, 'children' | 'style' | 'onPress' | 'o
   LongPressProps & {
     children: ReactNode;
     onPress?: () => void;
+    onPrepare?: PressPreparation;
     /** The cue of a tap; null plays none. */
     hapticCue?: HapticCue | null;
     style?: StyleProp<ViewStyle>;
@@ -37,6 +40,7 @@ type TouchableProps = Omit<PressableProps, 'children' | 'style' | 'onPress' | 'o
 export function Touchable({
   children,
   onPress,
+  onPrepare,
   onLongPress,
   longPressLabel,
   hapticCue = 'tap',
@@ -44,18 +48,25 @@ export function Touchable({
   disabled,
   style,
   pressedStyle = styles.pressed,
-  accessibilityActions = [],
+  accessibilityActions,
   onAccessibilityAction,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const playHaptic = usePlayHaptic();
+  const { startPreparation, endPreparation } = usePressPreparation(onPrepare);
   const hasLongPressFired = useRef(false);
 
   function resetLongPress(): void {
     hasLongPressFired.current = false;
   }
 
+  function handlePressIn(): void {
+    resetLongPress();
+    startPreparation();
+  }
+
   function handlePress(): void {
+    endPreparation();
     if (hasLongPressFired.current) {
       hasLongPressFired.current = false;
       return;
@@ -87,16 +98,21 @@ export function Touchable({
       {...pressableProps}
       role={role}
       disabled={disabled}
-      accessibilityActions={[...longPressActions, ...accessibilityActions]}
+      accessibilityActions={[...longPressActions, ...(accessibilityActions ?? [])]}
       onAccessibilityAction={handleAccessibilityAction}
       onTouchStart={resetLongPress}
-      onPressIn={resetLongPress}
+      onPressIn={handlePressIn}
+      onPressOut={endPreparation}
       onPress={handlePress}
       onTouchEnd={handleTouchEnd}
       style={({ pressed }) => [styles.base, style, pressed && pressedStyle, disabled && styles.disabled]}
     >
       {children}
-      {onLongPress && <LongPressArea onLongPress={handleLongPress} />}
+      {onLongPress && (
+        <Deferred>
+          <LongPressArea onLongPress={handleLongPress} />
+        </Deferred>
+      )}
     </Pressable>
   );
 }

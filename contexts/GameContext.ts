@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import type { GameState } from '@/domain/types';
@@ -20,4 +20,9 @@ export function useGameSelector<Selection>(selector: (snapshot: GameSnapshot) =>
 /** Re-renders on every command and deadline, and not on ticks. */
 export function useGameState(): GameState {
   return useGameSelector((snapshot) => snapshot.state);
+}
+
+/** `useGameState` for a sheet: it follows a command after the frame that answers the tap. */
+export function useDeferredGameState(): GameState {
+  return useDeferredValue(useGameState());
 }

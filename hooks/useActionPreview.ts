@@ -1,6 +1,6 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 
-import { useGameSelector, useGameState } from '@/contexts/GameContext';
+import { useDeferredGameState, useGameSelector } from '@/contexts/GameContext';
 import { getRemainingMs, roundUpToSecond } from '@/domain/clock';
 import type { GameAction } from '@/domain/commands/types';
 import { previewAction, type ActionPreview } from '@/domain/previewAction';
@@ -13,13 +13,9 @@ function getPreviewTimeMs({ state: { game }, nowMs }: GameSnapshot): number {
   return Math.max(game.clockStartedAt, nowMs - (roundUpToSecond(remainingMs) - remainingMs));
 }
 
-/**
- * What `action` would do now. A change is computed after the frame that answers the tap, and once a second
- * while the clock runs. `action` must be a prop or state, not an object created in the caller's render.
- */
+/** What `action` would do now. It follows each command, and each second of a running clock, in a deferred render. */
 export function useActionPreview(action: GameAction): ActionPreview {
-  const state = useDeferredValue(useGameState());
+  const state = useDeferredGameState();
   const timeMs = useDeferredValue(useGameSelector(getPreviewTimeMs));
-  const deferredAction = useDeferredValue(action);
-  return useMemo(() => previewAction(state, deferredAction, timeMs), [state, deferredAction, timeMs]);
+  return previewAction(state, action, timeMs);
 }

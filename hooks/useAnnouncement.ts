@@ -1,9 +1,12 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Tells a screen reader `text` on mount and whenever it changes. An empty string is not announced. */
+import { OverlayVisibilityContext } from '@/components/overlay/OverlayContext';
+
+/** Tells a screen reader `text` when the caller is shown and whenever it changes. It skips an empty string. */
 export function useAnnouncement(text: string): void {
+  const isVisible = use(OverlayVisibilityContext);
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (isVisible && text) AccessibilityInfo.announceForAccessibility(text);
+  }, [isVisible, text]);
 }

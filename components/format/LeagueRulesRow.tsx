@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { useOverlayController } from '@/components/overlay/OverlayController';
+import { OverlayOutlet } from '@/components/overlay/OverlayOutlet';
 import { Touchable } from '@/components/Touchable';
 import { describeLeagueRules } from '@/domain/setup/describeRules';
 import { findPreset } from '@/domain/setup/presets';
@@ -17,7 +19,7 @@ interface LeagueRulesRowProps {
 }
 
 export function LeagueRulesRow({ values, onChange }: LeagueRulesRowProps): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const overlays = useOverlayController<'league_rules'>();
   const presetLabel = findPreset(values) ?? 'Custom';
   const summary = describeLeagueRules(values);
 
@@ -25,7 +27,7 @@ export function LeagueRulesRow({ values, onChange }: LeagueRulesRowProps): React
     <>
       <Touchable
         aria-label={`League rules, ${presetLabel}, ${summary}`}
-        onPress={() => setIsSheetOpen(true)}
+        {...overlays.createPressProps('league_rules')}
         style={styles.row}
       >
         <View style={styles.labels}>
@@ -39,9 +41,12 @@ export function LeagueRulesRow({ values, onChange }: LeagueRulesRowProps): React
         </AppText>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Touchable>
-      {isSheetOpen && (
-        <LeagueRulesSheet values={values} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
-      )}
+      <OverlayOutlet
+        controller={overlays}
+        renderOverlay={(_, onClose) => (
+          <LeagueRulesSheet values={values} onChange={onChange} onClose={onClose} />
+        )}
+      />
     </>
   );
 }

@@ -26,7 +26,7 @@ export function useValidatedFormat(
     onChange(nextValues);
   }
 
-  const changeField: FormatEditor['changeField'] = (name, value, valueBeforeEdit = values[name]) => {
+  const changeField: FormatEditor['changeField'] = (name, value, valueBeforeEdit) => {
     const nextValues = applyFormatChanges(values, { [name]: value });
     const error = getFormatErrors(nextValues)[name];
     if (error === undefined) {
@@ -36,8 +36,9 @@ export function useValidatedFormat(
     setInvalidInput({ values: { [name]: value }, errors: { [name]: error } });
 
     // Typing an invalid "45" has already passed on the valid "4", which must be reverted.
+    if (valueBeforeEdit === undefined || valueBeforeEdit === values[name]) return;
     const revertedValues = applyFormatChanges(values, { [name]: valueBeforeEdit });
-    if (valueBeforeEdit !== values[name] && !getFormatErrors(revertedValues)[name]) onChange(revertedValues);
+    if (!getFormatErrors(revertedValues)[name]) onChange(revertedValues);
   };
 
   return {

@@ -10,6 +10,7 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useUnfinishedGame } from '@/hooks/useUnfinishedGame';
 import type { UnfinishedGameResolution } from '@/services/GameManager';
 import { showSaveFailure } from '@/services/saveFailure';
+import type { ToastStore } from '@/services/ToastStore';
 
 import { SmallClockButton } from './SmallClockButton';
 import { UnfinishedGameDialog } from './UnfinishedGameDialog';
@@ -25,6 +26,14 @@ export interface ActionConfirmation {
 interface ConfirmActionDialogProps extends ActionConfirmation {
   onCancel: () => void;
   onSubmitted: () => void;
+}
+
+async function reopenWithRetry(reopenGame: () => Promise<unknown>, toasts: ToastStore): Promise<void> {
+  try {
+    await reopenGame();
+  } catch {
+    showSaveFailure(toasts, () => reopenWithRetry(reopenGame, toasts));
+  }
 }
 
 /**
@@ -51,16 +60,8 @@ export function ConfirmActionDialog(props: ConfirmActionDialogProps): ReactEleme
     onSubmitted();
   }
 
-  async function reopenGame(resolution: UnfinishedGameResolution): Promise<void> {
-    try {
-      await games.reopenGame(controller, action, resolution);
-    } catch {
-      showSaveFailure(toasts, () => reopenGame(resolution));
-    }
-  }
-
   function resolveConflict(resolution: UnfinishedGameResolution): void {
-    void reopenGame(resolution);
+    void reopenWithRetry(() => games.reopenGame(controller, action, resolution), toasts);
     onSubmitted();
   }
 

@@ -9,12 +9,13 @@ import { getLeadingTeam, getOpponent, getScore, getTeamName, TEAMS } from '@/dom
 import { formatResult } from '@/domain/text/format';
 import { formatShortDateTime } from '@/domain/text/formatDates';
 import type { Game } from '@/domain/types';
+import type { OpeningPressProps } from '@/hooks/usePressPreparation';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 
-interface GameCardProps extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+interface GameCardProps
+  extends OpeningPressProps, Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
   game: Game;
-  onPress: () => void;
 }
 
 /** A finished game in a list. */

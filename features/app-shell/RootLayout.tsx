@@ -7,7 +7,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { OverlayProvider } from '@/components/OverlayProvider';
+import { OverlayProvider } from '@/components/overlay/OverlayProvider';
 import { useServices } from '@/contexts/ServicesContext';
 import { colors } from '@/styles/colors';
 import { FONT_SOURCES } from '@/styles/fonts';

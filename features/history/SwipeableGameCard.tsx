@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Game } from '@/domain/types';
 import { usePlayHaptic } from '@/hooks/usePlayHaptic';
+import { useScreenLink } from '@/hooks/useScreenLink';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 
@@ -34,6 +34,7 @@ export const SwipeableGameCard = memo(function SwipeableGameCard({
 }: SwipeableGameCardProps): ReactElement {
   const { deleteGame } = useServices().deleter;
   const playHaptic = usePlayHaptic();
+  const summaryLink = useScreenLink(getSummaryPath(game.id));
 
   function handleDelete(): void {
     playHaptic('warning');
@@ -53,7 +54,7 @@ export const SwipeableGameCard = memo(function SwipeableGameCard({
   function handlePress(): void {
     if (hasSwiped.get()) return;
     onRevealedGameChange(null);
-    if (!isRevealed) router.navigate(getSummaryPath(game.id));
+    if (!isRevealed) summaryLink.onPress();
   }
 
   return (
@@ -77,6 +78,7 @@ export const SwipeableGameCard = memo(function SwipeableGameCard({
           <GameCard
             game={game}
             onPress={handlePress}
+            onPrepare={summaryLink.onPrepare}
             accessibilityActions={DELETE_ACTIONS}
             onAccessibilityAction={handleDelete}
           />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { GameContext } from '@/contexts/GameContext';
 import { useFinishedGames } from '@/hooks/useFinishedGames';
+import { useScreenLink } from '@/hooks/useScreenLink';
 import { useUnfinishedGame } from '@/hooks/useUnfinishedGame';
 import { spacing } from '@/styles/layout';
 
@@ -21,22 +21,16 @@ import { Welcome } from './Welcome';
 const RECENT_GAME_COUNT = 4;
 
 function HomeHeader(): ReactElement {
+  const historyLink = useScreenLink('/history');
+  const settingsLink = useScreenLink('/settings');
   return (
     <ScreenHeader
       title="Stoptime"
       left={<Logo />}
       right={
         <>
-          <IconButton
-            icon="time-outline"
-            accessibilityLabel="History"
-            onPress={() => router.navigate('/history')}
-          />
-          <IconButton
-            icon="settings-outline"
-            accessibilityLabel="Settings"
-            onPress={() => router.navigate('/settings')}
-          />
+          <IconButton icon="time-outline" accessibilityLabel="History" {...historyLink} />
+          <IconButton icon="settings-outline" accessibilityLabel="Settings" {...settingsLink} />
         </>
       }
     />
@@ -45,6 +39,7 @@ function HomeHeader(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const unfinishedGame = useUnfinishedGame();
+  const setupLink = useScreenLink('/setup');
   const { games, query } = useFinishedGames(RECENT_GAME_COUNT);
 
   function renderFinishedGames(): ReactElement | null {
@@ -60,7 +55,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       isScrollable
       header={<HomeHeader />}
-      mainButton={<MainButton label="New game" icon="add" onPress={() => router.navigate('/setup')} />}
+      mainButton={<MainButton label="New game" icon="add" {...setupLink} />}
       contentStyle={styles.content}
     >
       {unfinishedGame && (

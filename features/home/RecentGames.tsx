@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,24 +6,24 @@ import { GameCard } from '@/components/game/GameCard';
 import { getSummaryPath } from '@/components/navigation';
 import { SectionLabel } from '@/components/SectionLabel';
 import type { Game } from '@/domain/types';
+import { useScreenLink } from '@/hooks/useScreenLink';
 import { spacing } from '@/styles/layout';
 
+function RecentGame({ game }: { game: Game }): ReactElement {
+  return <GameCard game={game} {...useScreenLink(getSummaryPath(game.id))} />;
+}
+
 export function RecentGames({ games }: { games: readonly Game[] }): ReactElement {
+  const historyLink = useScreenLink('/history');
   return (
     <View>
       <View style={styles.header}>
         <SectionLabel>Recent games</SectionLabel>
-        <Button
-          label="All games"
-          tone="link"
-          size="compact"
-          onPress={() => router.navigate('/history')}
-          style={styles.link}
-        />
+        <Button label="All games" tone="link" size="compact" {...historyLink} style={styles.link} />
       </View>
       <View style={styles.list}>
         {games.map((game) => (
-          <GameCard key={game.id} game={game} onPress={() => router.navigate(getSummaryPath(game.id))} />
+          <RecentGame key={game.id} game={game} />
         ))}
       </View>
     </View>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { getRemainingMs, hasClock } from '@/domain/clock';
 import { getShootout } from '@/domain/shootout';
 import { formatClockTime, formatPhase, formatScore } from '@/domain/text/format';
 import type { Game } from '@/domain/types';
+import { useScreenLink } from '@/hooks/useScreenLink';
 import { colors } from '@/styles/colors';
 import { spacing } from '@/styles/layout';
 
@@ -38,6 +38,7 @@ function ClockDigits(): ReactElement {
 export function ResumeCard(): ReactElement {
   const state = useFocusedGameSelector((snapshot) => snapshot.state);
   const { game } = state;
+  const liveGameLink = useScreenLink(getLiveGamePath(game.id));
 
   return (
     <Card tint="matchup" style={styles.card}>
@@ -54,12 +55,7 @@ export function ResumeCard(): ReactElement {
         </View>
       </View>
       <ScoreHeader game={game} />
-      <Button
-        label="Resume game"
-        tone="success"
-        icon="play"
-        onPress={() => router.navigate(getLiveGamePath(game.id))}
-      />
+      <Button label="Resume game" tone="success" icon="play" {...liveGameLink} />
     </Card>
   );
 }

@@ -1,24 +1,25 @@
 import { Redirect, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { RouteGameProvider } from '@/components/game/RouteGameProvider';
 import { getSummaryPath } from '@/components/navigation';
+import { useOverlayController } from '@/components/overlay/OverlayController';
 import { useGameSelector } from '@/contexts/GameContext';
 import { useServices } from '@/contexts/ServicesContext';
 
 import {
-  createOverlayStore,
   isInputOverlay,
   LiveOverlayContext,
-  useOverlayStore,
+  useLiveOverlays,
+  type LiveOverlay,
 } from './overlays/LiveOverlayContext';
 import { LiveOverlays } from './overlays/LiveOverlays';
 import { Scoreboard } from './Scoreboard';
 
 export function LiveGameScreen(): ReactElement {
   const { orientation } = useServices();
-  const [overlayStore] = useState(createOverlayStore);
+  const overlays = useOverlayController<LiveOverlay>();
 
   useFocusEffect(
     useCallback(() => {
@@ -29,7 +30,7 @@ export function LiveGameScreen(): ReactElement {
 
   return (
     <RouteGameProvider title="Game">
-      <LiveOverlayContext value={overlayStore}>
+      <LiveOverlayContext value={overlays}>
         <Scoreboard />
         <LiveOverlays />
         <SummaryRedirect />
@@ -43,6 +44,9 @@ function SummaryRedirect(): ReactElement | null {
   const finalGameId = useGameSelector(({ state, savedState }) =>
     state.game.status === 'final' && savedState.game.status === 'final' ? state.game.id : null,
   );
-  const isEditing = useStore(useOverlayStore(), isInputOverlay);
+  const isEditing = useStore(
+    useLiveOverlays().instances,
+    ({ open }) => open !== null && isInputOverlay(open.value),
+  );
   return finalGameId && !isEditing ? <Redirect href={getSummaryPath(finalGameId)} /> : null;
 }

@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Touchable } from '@/components/Touchable';
 import { useGameSelector } from '@/contexts/GameContext';
 import type { Team } from '@/domain/types';
+import type { OpeningPressProps } from '@/hooks/usePressPreparation';
 import { colors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
 
@@ -16,7 +17,7 @@ import { MainClock } from './clock/MainClock';
 import { PeriodIndicator } from './clock/PeriodIndicator';
 import { ShootoutBoard } from './clock/ShootoutBoard';
 import { Feed } from './feed/Feed';
-import { useSetOverlay } from './overlays/LiveOverlayContext';
+import { useLiveOverlays } from './overlays/LiveOverlayContext';
 import { PenaltyColumn, PenaltyStrip } from './penalty-strip/PenaltyStrip';
 import { PromptArea, useBannerTargetId } from './PromptArea';
 import { TeamPanel } from './team-panel/TeamPanel';
@@ -26,13 +27,13 @@ import { useScoreboardMetrics, type ScoreboardMetrics } from './useScoreboardMet
 interface LayoutProps {
   metrics: ScoreboardMetrics;
   isShootout: boolean;
-  onOpenMenu: () => void;
+  menuPressProps: OpeningPressProps;
 }
 
 /** Lays out Live Game. Each part subscribes to its own values, so this renders only on a layout change. */
 export function Scoreboard(): ReactElement {
   const metrics = useScoreboardMetrics();
-  const setOverlay = useSetOverlay();
+  const overlays = useLiveOverlays();
   const isShootout = useGameSelector(({ state }) => state.game.status === 'shootout');
   const Layout = metrics.isLandscape ? LandscapeLayout : PortraitLayout;
   useGameAnnouncements();
@@ -45,19 +46,23 @@ export function Scoreboard(): ReactElement {
         { paddingHorizontal: metrics.edgePadding },
       ]}
     >
-      <Layout metrics={metrics} isShootout={isShootout} onOpenMenu={() => setOverlay({ kind: 'menu' })} />
+      <Layout
+        metrics={metrics}
+        isShootout={isShootout}
+        menuPressProps={overlays.createPressProps({ kind: 'menu' })}
+      />
     </Screen>
   );
 }
 
-function PortraitLayout({ metrics, isShootout, onOpenMenu }: LayoutProps): ReactElement {
+function PortraitLayout({ metrics, isShootout, menuPressProps }: LayoutProps): ReactElement {
   const adjustButtonStyle = { width: metrics.adjustButtonWidth };
   return (
     <>
       <View style={styles.header}>
         <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={navigateHome} />
         <PeriodIndicator />
-        <IconButton icon="ellipsis-horizontal" accessibilityLabel="Game menu" onPress={onOpenMenu} />
+        <IconButton icon="ellipsis-horizontal" accessibilityLabel="Game menu" {...menuPressProps} />
       </View>
       <View style={[styles.row, { height: metrics.clockHeight }]}>
         {isShootout ? (
@@ -81,7 +86,7 @@ function PortraitLayout({ metrics, isShootout, onOpenMenu }: LayoutProps): React
   );
 }
 
-function LandscapeLayout({ metrics, isShootout, onOpenMenu }: LayoutProps): ReactElement {
+function LandscapeLayout({ metrics, isShootout, menuPressProps }: LayoutProps): ReactElement {
   // The banner leaves no height for the feed.
   const hasBanner = useBannerTargetId() !== undefined;
   const renderTeam = (team: Team): ReactElement => (
@@ -105,7 +110,7 @@ function LandscapeLayout({ metrics, isShootout, onOpenMenu }: LayoutProps): Reac
           ) : (
             <AdjustButton direction={-1} style={styles.flexible} />
           )}
-          <Touchable aria-label="Game menu" onPress={onOpenMenu} style={styles.menuButton}>
+          <Touchable aria-label="Game menu" {...menuPressProps} style={styles.menuButton}>
             <Icon name="ellipsis-horizontal" size={22} />
           </Touchable>
           {!isShootout && <AdjustButton direction={1} style={styles.flexible} />}

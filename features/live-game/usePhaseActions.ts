@@ -5,27 +5,27 @@ import { useGameSelector } from '@/contexts/GameContext';
 import { findReopenablePeriod } from '@/domain/commands/periodCommands';
 import type { GameAction } from '@/domain/commands/types';
 import { formatPeriod } from '@/domain/text/format';
+import type { OpeningPressProps } from '@/hooks/usePressPreparation';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 
-import { useSetOverlay } from './overlays/LiveOverlayContext';
+import { useLiveOverlays } from './overlays/LiveOverlayContext';
 
-export interface MenuAction {
+export interface MenuAction extends OpeningPressProps {
   label: string;
   icon: IconName;
-  onPress: () => void;
 }
 
 /** The ways back and forward between periods that the current phase offers. Each closes the menu. */
 export function usePhaseActions(): MenuAction[] {
   const submitAction = useSubmitAction();
-  const setOverlay = useSetOverlay();
+  const overlays = useLiveOverlays();
   const { status, currentPeriod } = useGameSelector(
     useShallow(({ state: { game } }) => ({ status: game.status, currentPeriod: game.currentPeriod })),
   );
   const reopenable = useGameSelector(useShallow(({ state }) => findReopenablePeriod(state)));
 
   function submitAndClose(action: GameAction): void {
-    setOverlay(null);
+    overlays.closeOverlay();
     submitAction(action);
   }
 
@@ -35,10 +35,9 @@ export function usePhaseActions(): MenuAction[] {
     actions.push({
       label: `Back to ${formatPeriod(period)}`,
       icon: 'arrow-undo',
-      onPress: () =>
-        restoreClockMs === null
-          ? setOverlay({ kind: 'restore_clock', period })
-          : submitAndClose({ type: 'reopen_period' }),
+      ...(restoreClockMs === null
+        ? overlays.createPressProps({ kind: 'restore_clock', period })
+        : { onPress: () => submitAndClose({ type: 'reopen_period' }) }),
     });
   } else if (status === 'shootout') {
     const onPress = (): void => submitAndClose({ type: 'undo_shootout_attempt' });

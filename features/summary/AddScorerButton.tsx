@@ -1,7 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { GoalEntrySheet } from '@/components/game/sheets/GoalEntrySheet';
+import { useOverlayController } from '@/components/overlay/OverlayController';
+import { OverlayOutlet } from '@/components/overlay/OverlayOutlet';
 import { getReopenPlan } from '@/domain/commands/periodCommands';
 import { findPlayEvent } from '@/domain/events';
 
@@ -9,7 +11,7 @@ import type { SectionProps } from './types';
 
 /** An overtime goal ends the game before its numbers can be entered, so Summary asks for them. */
 export function AddScorerButton({ state }: SectionProps): ReactElement | null {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const goalEntry = useOverlayController<string>();
   const plan = getReopenPlan(state);
   const winningGoal = plan.kind === 'undo_winning_goal' ? findPlayEvent(state, plan.targetId) : undefined;
   if (!winningGoal) return null;
@@ -22,10 +24,13 @@ export function AddScorerButton({ state }: SectionProps): ReactElement | null {
           tone="success"
           size="compact"
           icon="goal-light"
-          onPress={() => setIsSheetOpen(true)}
+          {...goalEntry.createPressProps(winningGoal.id)}
         />
       )}
-      {isSheetOpen && <GoalEntrySheet eventId={winningGoal.id} onClose={() => setIsSheetOpen(false)} />}
+      <OverlayOutlet
+        controller={goalEntry}
+        renderOverlay={(eventId, onClose) => <GoalEntrySheet eventId={eventId} onClose={onClose} />}
+      />
     </>
   );
 }

@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { MissedEventSheet } from '@/components/game/sheets/MissedEventSheet';
+import { useOverlayController } from '@/components/overlay/OverlayController';
+import { OverlayOutlet } from '@/components/overlay/OverlayOutlet';
 import { getReopenPlan } from '@/domain/commands/periodCommands';
 import { spacing } from '@/styles/layout';
 
@@ -11,8 +13,7 @@ import type { SectionProps } from './types';
 
 /** The corrections of a final game that have no existing entry to open. */
 export function CorrectionButtons({ state }: SectionProps): ReactElement {
-  const [overlay, setOverlay] = useState<'missed_event' | 'reopen' | null>(null);
-  const closeOverlay = (): void => setOverlay(null);
+  const overlays = useOverlayController<'missed_event' | 'reopen'>();
   const plan = getReopenPlan(state);
 
   return (
@@ -21,18 +22,26 @@ export function CorrectionButtons({ state }: SectionProps): ReactElement {
         label="Add missed event"
         tone="secondary"
         size="compact"
-        onPress={() => setOverlay('missed_event')}
+        {...overlays.createPressProps('missed_event')}
         style={styles.button}
       />
       <Button
         label={REOPEN_LABELS[plan.kind]}
         tone="secondary"
         size="compact"
-        onPress={() => setOverlay('reopen')}
+        onPress={() => overlays.openOverlay('reopen')}
         style={styles.button}
       />
-      {overlay === 'missed_event' && <MissedEventSheet onClose={closeOverlay} />}
-      {overlay === 'reopen' && <ReopenPrompt state={state} plan={plan} onClose={closeOverlay} />}
+      <OverlayOutlet
+        controller={overlays}
+        renderOverlay={(overlay, onClose) =>
+          overlay === 'missed_event' ? (
+            <MissedEventSheet onClose={onClose} />
+          ) : (
+            <ReopenPrompt state={state} plan={plan} onClose={onClose} />
+          )
+        }
+      />
     </View>
   );
 }

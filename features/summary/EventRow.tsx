@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
+import type { OverlayController } from '@/components/overlay/OverlayController';
 import { Touchable } from '@/components/Touchable';
 import type { PlayEvent } from '@/domain/events';
 import { formatPeriodTime } from '@/domain/text/format';
@@ -27,18 +28,18 @@ interface EventRowProps {
   badge?: ReactNode;
   /** What `marker` and `badge` show, for a screen reader. */
   spokenDetail?: string;
-  onEditEvent: (eventId: string) => void;
+  eventEditor: OverlayController<string>;
 }
 
 /** A goal, shot or penalty that opens its editor. */
 export function EventRow(props: EventRowProps): ReactElement {
-  const { event, title, detail, marker, badge, spokenDetail, onEditEvent } = props;
+  const { event, title, detail, marker, badge, spokenDetail, eventEditor } = props;
   const time = formatPeriodTime(event);
   return (
     <Touchable
       aria-label={[title, detail, time, spokenDetail].filter(Boolean).join(', ')}
       accessibilityHint={`Edits this ${event.type}`}
-      onPress={() => onEditEvent(event.id)}
+      {...eventEditor.createPressProps(event.id)}
       style={styles.row}
       pressedStyle={styles.pressed}
     >

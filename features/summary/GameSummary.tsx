@@ -1,8 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Deferred } from '@/components/Deferred';
 import { EventEditorSheet } from '@/components/game/sheets/EventEditorSheet';
 import { navigateBack } from '@/components/navigation';
+import { useOverlayController } from '@/components/overlay/OverlayController';
+import { OverlayOutlet } from '@/components/overlay/OverlayOutlet';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import type { GameState } from '@/domain/types';
@@ -21,7 +23,7 @@ import { TeamComparison } from './TeamComparison';
 
 /** `state` is final. */
 export function GameSummary({ state }: { state: GameState }): ReactElement {
-  const [editedEventId, setEditedEventId] = useState<string | null>(null);
+  const eventEditor = useOverlayController<string>();
 
   return (
     <Screen
@@ -40,15 +42,16 @@ export function GameSummary({ state }: { state: GameState }): ReactElement {
       <TeamComparison state={state} />
       <PeriodTable state={state} />
       <Deferred>
-        <GoalTimeline state={state} onEditEvent={setEditedEventId} />
+        <GoalTimeline state={state} eventEditor={eventEditor} />
         <ShootoutAttempts state={state} />
         <CorrectionButtons state={state} />
-        <PenaltyList state={state} onEditEvent={setEditedEventId} />
-        <OtherEntries state={state} onEditEvent={setEditedEventId} />
+        <PenaltyList state={state} eventEditor={eventEditor} />
+        <OtherEntries state={state} eventEditor={eventEditor} />
       </Deferred>
-      {editedEventId !== null && (
-        <EventEditorSheet eventId={editedEventId} onClose={() => setEditedEventId(null)} />
-      )}
+      <OverlayOutlet
+        controller={eventEditor}
+        renderOverlay={(eventId, onClose) => <EventEditorSheet eventId={eventId} onClose={onClose} />}
+      />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ function describeGoalDetails(goal: PlayEvent): string {
 
 export const GoalTimeline = memo(function GoalTimeline({
   state,
-  onEditEvent,
+  eventEditor,
 }: EventSectionProps): ReactElement {
   const timeline = getGoalTimeline(state);
 
@@ -44,7 +44,7 @@ export const GoalTimeline = memo(function GoalTimeline({
           </>
         }
         badge={strength === 'even' ? <Badge label="Even" /> : <StrengthBadge strength={strength} />}
-        onEditEvent={onEditEvent}
+        eventEditor={eventEditor}
       />
     );
   }

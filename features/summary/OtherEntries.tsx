@@ -22,7 +22,7 @@ interface EntryGroupProps extends EventSectionProps {
 }
 
 /** Renders no rows until it is expanded. */
-function EntryGroup({ title, events, state, onEditEvent }: EntryGroupProps): ReactElement {
+function EntryGroup({ title, events, state, eventEditor }: EntryGroupProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
 
   function renderEntry(event: PlayEvent): ReactElement {
@@ -35,7 +35,7 @@ function EntryGroup({ title, events, state, onEditEvent }: EntryGroupProps): Rea
         title={describeTeamPlayer(state.game, event.team, penalty ? penalty.playerNumber : event.scorer)}
         detail={penalty ? getInfraction(penalty.infraction).label : typeLabel}
         spokenDetail={event.undone ? 'undone' : undefined}
-        onEditEvent={onEditEvent}
+        eventEditor={eventEditor}
       />
     );
   }

@@ -23,7 +23,7 @@ function describeInfraction({ infraction, penaltyType }: Penalty): string {
 
 export const PenaltyList = memo(function PenaltyList({
   state,
-  onEditEvent,
+  eventEditor,
 }: EventSectionProps): ReactElement {
   const events = listGoalsAndPenalties(state)
     .map(({ event }) => event)
@@ -41,7 +41,7 @@ export const PenaltyList = memo(function PenaltyList({
         detail={describeInfraction(penalty)}
         badge={<Badge label={length} />}
         spokenDetail={length}
-        onEditEvent={onEditEvent}
+        eventEditor={eventEditor}
       />
     );
   }

@@ -1,3 +1,4 @@
+import type { OverlayController } from '@/components/overlay/OverlayController';
 import type { GameState } from '@/domain/types';
 
 export interface SectionProps {
@@ -6,5 +7,6 @@ export interface SectionProps {
 }
 
 export interface EventSectionProps extends SectionProps {
-  onEditEvent: (eventId: string) => void;
+  /** Its value is the id of the event to edit. */
+  eventEditor: OverlayController<string>;
 }

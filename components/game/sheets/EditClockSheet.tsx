@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useGameController, useGameSelector } from '@/contexts/GameContext';
+import { useDeferredGameState, useGameController, useGameSelector } from '@/contexts/GameContext';
 import { getPhaseLengthMs } from '@/domain/clock';
 import { describeClockEdit } from '@/domain/text/describeEntries';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
@@ -24,7 +24,7 @@ function ClockEditMessage({ clockMs }: { clockMs: number }): ReactElement {
 
 export function EditClockSheet({ onClose }: { onClose: () => void }): ReactElement {
   const controller = useGameController();
-  const game = useGameSelector(({ state }) => state.game);
+  const { game } = useDeferredGameState();
   const submitAction = useSubmitAction();
 
   function setClock(clockMs: number): void {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmActionDialog, type ActionConfirmation } from '@/components/game/ConfirmActionDialog';
-import { useGameState } from '@/contexts/GameContext';
+import { useDeferredGameState } from '@/contexts/GameContext';
 import { findPlayEvent, type PlayEvent } from '@/domain/events';
 import { getTeamName } from '@/domain/teams';
 import { describeEventStatus } from '@/domain/text/describeEntries';
@@ -24,7 +24,7 @@ interface EventEditorSheetProps {
 /** Edits, releases, undoes or restores a goal, shot or penalty. */
 export function EventEditorSheet({ eventId, onClose }: EventEditorSheetProps): ReactElement | null {
   const [selectedId, setSelectedId] = useState(eventId);
-  const event = findPlayEvent(useGameState(), selectedId);
+  const event = findPlayEvent(useDeferredGameState(), selectedId);
   useCloseWhen(!event, onClose);
   return event ? (
     <EventEditor key={event.id} event={event} onSwitch={setSelectedId} onClose={onClose} />
@@ -38,7 +38,7 @@ interface EventEditorProps {
 }
 
 function EventEditor({ event, onSwitch, onClose }: EventEditorProps): ReactElement {
-  const state = useGameState();
+  const state = useDeferredGameState();
   const form = useEventForm(() => createEventDraft(state, event));
   const { initialDraft, draft, isChanged } = form;
   const [confirmation, setConfirmation] = useState<ActionConfirmation | null>(null);

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 
-import { useGameController, useGameState } from '@/contexts/GameContext';
+import { useGameController, useDeferredGameState } from '@/contexts/GameContext';
 import type { GameAction } from '@/domain/commands/types';
 import { findPlayEvent } from '@/domain/events';
 import { getScore, getTeamName } from '@/domain/teams';
@@ -28,7 +28,7 @@ interface GoalEntrySheetProps {
 /** Adds the details of a goal that is already saved. */
 export function GoalEntrySheet({ eventId, onClose }: GoalEntrySheetProps): ReactElement | null {
   const controller = useGameController();
-  const state = useGameState();
+  const state = useDeferredGameState();
   const playHaptic = usePlayHaptic();
   const goal = findPlayEvent(state, eventId);
   const [draft, setDraft] = useState(() => createGoalDraft(goal));

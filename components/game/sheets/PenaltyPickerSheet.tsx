@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { SmallClockButton } from '@/components/game/SmallClockButton';
 import { NumberPad } from '@/components/NumberPad';
 import { Sheet } from '@/components/Sheet';
-import { useGameSelector } from '@/contexts/GameContext';
+import { useDeferredGameState } from '@/contexts/GameContext';
 import type { Infraction } from '@/domain/infractions';
 import { getTeamName } from '@/domain/teams';
 import { formatPlayerNumber } from '@/domain/text/describeEvents';
@@ -27,7 +27,7 @@ interface PenaltyPickerSheetProps {
 }
 
 export function PenaltyPickerSheet({ team, onClose }: PenaltyPickerSheetProps): ReactElement {
-  const game = useGameSelector(({ state }) => state.game);
+  const { game } = useDeferredGameState();
   const submitAction = useSubmitAction();
   const isLandscape = useIsLandscape();
   const [player, pressKey] = useReducer(applyPlayerKey, [null], createPlayerNumberInput);

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { colors, teamColors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
 
-import { useSetOverlay } from '../overlays/LiveOverlayContext';
+import { useLiveOverlays } from '../overlays/LiveOverlayContext';
 import type { FeedRowContent } from './describeFeedItem';
 
 export const FEED_ROW_HEIGHT = sizes.touchTarget;
@@ -18,7 +18,7 @@ const MAX_FONT_SCALE = 1.15;
 
 export const FeedRow = memo(function FeedRow(content: FeedRowContent): ReactElement {
   const { icon, title, detail, timeLabel, team, strength, isUndone, editableEventId } = content;
-  const setOverlay = useSetOverlay();
+  const overlays = useLiveOverlays();
   const label = [title, detail, timeLabel, isUndone && 'undone'].filter(Boolean).join(', ');
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
@@ -50,7 +50,7 @@ export const FeedRow = memo(function FeedRow(content: FeedRowContent): ReactElem
   return editableEventId ? (
     <Touchable
       aria-label={label}
-      onPress={() => setOverlay({ kind: 'event_editor', eventId: editableEventId })}
+      {...overlays.createPressProps({ kind: 'event_editor', eventId: editableEventId })}
       style={styles.row}
     >
       {cells}

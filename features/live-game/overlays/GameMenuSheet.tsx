@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { navigateHome } from '@/components/navigation';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
-import { useGameState } from '@/contexts/GameContext';
+import { useDeferredGameState } from '@/contexts/GameContext';
 import { hasClock } from '@/domain/clock';
 import { formatPeriodName } from '@/domain/text/format';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
@@ -16,7 +16,7 @@ import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 
 import { usePhaseActions, type MenuAction } from '../usePhaseActions';
-import { useSetOverlay } from './LiveOverlayContext';
+import { useLiveOverlays } from './LiveOverlayContext';
 
 const END_GAME_CONFIRMATION: ActionConfirmation = {
   title: 'End the game?',
@@ -36,12 +36,12 @@ function createEndPeriodConfirmation(period: number): ActionConfirmation {
 }
 
 export function GameMenuSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { game } = useGameState();
+  const { game } = useDeferredGameState();
   const isLandscape = useIsLandscape();
-  const setOverlay = useSetOverlay();
+  const overlays = useLiveOverlays();
   const phaseActions = usePhaseActions();
   const openConfirmation = (confirmation: ActionConfirmation): void =>
-    setOverlay({ kind: 'confirmation', confirmation });
+    overlays.openOverlay({ kind: 'confirmation', confirmation });
 
   function exitToHome(): void {
     onClose();
@@ -52,12 +52,12 @@ export function GameMenuSheet({ onClose }: { onClose: () => void }): ReactElemen
     hasClock(game) && {
       label: 'Edit clock',
       icon: 'timer-outline',
-      onPress: () => setOverlay({ kind: 'edit_clock' }),
+      ...overlays.createPressProps({ kind: 'edit_clock' }),
     },
     {
       label: 'Add missed event',
       icon: 'add-circle-outline',
-      onPress: () => setOverlay({ kind: 'missed_event' }),
+      ...overlays.createPressProps({ kind: 'missed_event' }),
     },
     ...phaseActions,
     game.status === 'live' && {
@@ -78,11 +78,11 @@ export function GameMenuSheet({ onClose }: { onClose: () => void }): ReactElemen
       <View style={styles.list}>
         {actions
           .filter((action) => action !== false)
-          .map(({ label, icon, onPress }) => (
+          .map(({ label, icon, ...pressProps }) => (
             <Touchable
               key={label}
               aria-label={label}
-              onPress={onPress}
+              {...pressProps}
               style={[styles.row, isLandscape && styles.halfRow]}
             >
               <Icon name={icon} size={22} color="link" />

@@ -14,7 +14,7 @@ import type { Team } from '@/domain/types';
 import { colors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
 
-import { useSetOverlay } from '../overlays/LiveOverlayContext';
+import { useLiveOverlays } from '../overlays/LiveOverlayContext';
 import { describeEntry } from './describeEntry';
 
 interface PenaltyRowProps {
@@ -24,7 +24,7 @@ interface PenaltyRowProps {
 
 export const PenaltyRow = memo(function PenaltyRow({ team, entryKey }: PenaltyRowProps): ReactElement | null {
   const controller = useGameController();
-  const setOverlay = useSetOverlay();
+  const overlays = useLiveOverlays();
   const entry = useGameSelector(useShallow(({ state }) => describeEntry(state, team, entryKey)));
   const valueText = useGameSelector(({ state, nowMs }) =>
     formatSpokenTime(
@@ -38,14 +38,15 @@ export const PenaltyRow = memo(function PenaltyRow({ team, entryKey }: PenaltyRo
   function confirmUndo(): void {
     const state = controller.getState();
     const event = findPlayEvent(state, eventId);
-    if (event) setOverlay({ kind: 'confirmation', confirmation: createUndoConfirmation(state, event) });
+    if (event)
+      overlays.openOverlay({ kind: 'confirmation', confirmation: createUndoConfirmation(state, event) });
   }
 
   return (
     <Touchable
       aria-label={entry.accessibilityLabel}
       aria-valuetext={valueText}
-      onPress={() => setOverlay({ kind: 'event_editor', eventId })}
+      {...overlays.createPressProps({ kind: 'event_editor', eventId })}
       onLongPress={confirmUndo}
       longPressLabel="Undo penalty"
       style={styles.row}

@@ -1,5 +1,5 @@
-import { useDeferredValue, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/components/AppText';
@@ -12,9 +12,10 @@ import { radii, sizes, spacing } from '@/styles/layout';
 import { PenaltyRow } from './PenaltyRow';
 
 const ROW_GAP = spacing.xs;
+const ROW_INTERVAL = sizes.touchTarget + ROW_GAP;
 /** Half a row shows that an overfull box scrolls. */
 const VISIBLE_ROW_COUNT = 3.5;
-const MAX_STRIP_HEIGHT = VISIBLE_ROW_COUNT * (sizes.touchTarget + ROW_GAP);
+const MAX_STRIP_HEIGHT = VISIBLE_ROW_COUNT * ROW_INTERVAL;
 
 /** Running penalties first, so that they stay in view when the box is overfull. */
 function listEntryKeys(state: GameState, team: Team): string[] {
@@ -35,25 +36,30 @@ export function PenaltyStrip(): ReactElement {
 
 export function PenaltyColumn({ team }: { team: Team }): ReactElement {
   const entryKeys = useGameSelector(useShallow(({ state }) => listEntryKeys(state, team)));
-  const rowLimit = useDeferredValue(Infinity, Math.ceil(VISIBLE_ROW_COUNT));
   return (
-    <ScrollView
+    <FlatList
+      data={entryKeys}
+      keyExtractor={(entryKey) => entryKey}
+      renderItem={({ item }) => <PenaltyRow team={team} entryKey={item} />}
+      getItemLayout={(_, index) => ({ index, length: ROW_INTERVAL, offset: index * ROW_INTERVAL })}
+      initialNumToRender={Math.ceil(VISIBLE_ROW_COUNT)}
+      windowSize={3}
       alwaysBounceVertical={false}
       indicatorStyle="white"
       style={styles.column}
       contentContainerStyle={styles.rows}
-    >
-      {entryKeys.slice(0, rowLimit).map((entryKey) => (
-        <PenaltyRow key={entryKey} team={team} entryKey={entryKey} />
-      ))}
-      {entryKeys.length === 0 && (
-        <View style={styles.emptyBox}>
-          <AppText variant="caption" color="textSecondary">
-            Box empty
-          </AppText>
-        </View>
-      )}
-    </ScrollView>
+      ListEmptyComponent={EmptyBox}
+    />
+  );
+}
+
+function EmptyBox(): ReactElement {
+  return (
+    <View style={styles.emptyBox}>
+      <AppText variant="caption" color="textSecondary">
+        Box empty
+      </AppText>
+    </View>
   );
 }
 

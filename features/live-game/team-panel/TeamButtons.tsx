@@ -26,7 +26,7 @@ function canShoot(state: GameState, team: Team): boolean {
 
 /** In a shootout, Goal and Shot become Goal and Miss for the team whose turn it is. */
 export function TeamButtons({ team, teamName, metrics }: TeamButtonsProps): ReactElement {
-  const { addGoal, addShot, addAttempt, openPenaltyPicker, confirmUndo } = useTeamActions(team);
+  const { addGoal, addShot, addAttempt, penaltyPressProps, confirmUndo } = useTeamActions(team);
   const isShootout = useGameSelector(({ state }) => state.game.status === 'shootout');
   const isDisabled = useGameSelector(({ state }) => !canShoot(state, team));
   const { scale, goalButtonHeight } = metrics;
@@ -74,7 +74,7 @@ export function TeamButtons({ team, teamName, metrics }: TeamButtonsProps): Reac
         </Touchable>
         <Touchable
           aria-label={`Penalty for ${teamName}`}
-          onPress={openPenaltyPicker}
+          {...penaltyPressProps}
           style={secondaryStyle}
           pressedStyle={styles.pressed}
         >

@@ -5,41 +5,41 @@ import { findLatestEvent } from '@/domain/events';
 import { getTeamStatistics } from '@/domain/statistics';
 import { getTeamName } from '@/domain/teams';
 import type { Team } from '@/domain/types';
+import type { OpeningPressProps } from '@/hooks/usePressPreparation';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 
-import { useOverlayStore, useSetOverlay } from '../overlays/LiveOverlayContext';
+import { useLiveOverlays } from '../overlays/LiveOverlayContext';
 
 interface TeamActions {
   addGoal: () => void;
   addShot: () => void;
   addAttempt: (scored: boolean) => void;
-  openPenaltyPicker: () => void;
+  penaltyPressProps: OpeningPressProps;
   confirmUndo: (type: 'goal' | 'shot') => void;
 }
 
 export function useTeamActions(team: Team): TeamActions {
   const controller = useGameController();
-  const overlayStore = useOverlayStore();
-  const setOverlay = useSetOverlay();
+  const overlays = useLiveOverlays();
   const submitAction = useSubmitAction();
   const { showNotice } = useToastActions();
 
   return {
     addGoal: () => {
       // The second tap of a double tap can arrive before the sheet covers the button.
-      if (overlayStore.getState() !== null) return;
+      if (overlays.isOpen()) return;
       const { rejection, eventId } = submitAction({ type: 'add_goal', team });
       if (!rejection && controller.getState().game.status === 'live')
-        setOverlay({ kind: 'goal_entry', eventId });
+        overlays.openOverlay({ kind: 'goal_entry', eventId });
     },
     addShot: () => void submitAction({ type: 'add_shot', team }),
     addAttempt: (scored) => void submitAction({ type: 'add_shootout_attempt', team, scored }),
-    openPenaltyPicker: () => setOverlay({ kind: 'penalty_picker', team }),
+    penaltyPressProps: overlays.createPressProps({ kind: 'penalty_picker', team }),
     confirmUndo: (type) => {
       const state = controller.getState();
       const event = findLatestEvent(state, type, team);
       if (event) {
-        setOverlay({ kind: 'confirmation', confirmation: createUndoConfirmation(state, event) });
+        overlays.openOverlay({ kind: 'confirmation', confirmation: createUndoConfirmation(state, event) });
         return;
       }
       const hint = getTeamStatistics(state)[team].goals > 0 ? " A goal's shot goes with its goal." : '';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
-import { useGameState } from '@/contexts/GameContext';
+import { useDeferredGameState } from '@/contexts/GameContext';
 import { findPlayEvent } from '@/domain/events';
 import { findStoppage } from '@/domain/penalty-box/getPenaltyBox';
 import { getFullSkaterCount } from '@/domain/penalty-box/skaters';
@@ -18,7 +18,7 @@ interface CoincidentalFieldProps {
 
 /** Renders nothing unless the other team has a matching penalty at the same time. */
 export function CoincidentalField({ eventId, value, onChange }: CoincidentalFieldProps): ReactElement | null {
-  const state = useGameState();
+  const state = useDeferredGameState();
   const stoppage = findStoppage(state, eventId);
   const event = findPlayEvent(state, eventId);
   if (!stoppage || !event) return null;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import type { ActionConfirmation } from '@/components/game/ConfirmActionDialog';
 import { createUndoConfirmation } from '@/components/game/createUndoConfirmation';
-import { useGameState } from '@/contexts/GameContext';
+import { useDeferredGameState } from '@/contexts/GameContext';
 import { getPenalty, type PlayEvent } from '@/domain/events';
 import { describeEvent } from '@/domain/text/describeEvents';
 import type { GameState } from '@/domain/types';
@@ -37,7 +37,7 @@ interface EventActionsProps {
 
 /** Release, undo and restore. They act on the saved event, apart from the draft. */
 export function EventActions({ event, onSubmitted, onRequestConfirmation }: EventActionsProps): ReactElement {
-  const state = useGameState();
+  const state = useDeferredGameState();
   const submitAction = useSubmitAction();
   const releaseActionType = findReleaseActionType(state, event);
   const confirmation = (event.undone ? createRestoreConfirmation : createUndoConfirmation)(state, event);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { useGameSelector } from '@/contexts/GameContext';
+import { useDeferredGameState } from '@/contexts/GameContext';
 import { getTeamCode, getTeamName, TEAMS } from '@/domain/teams';
 import { formatPeriod } from '@/domain/text/format';
 import { spacing } from '@/styles/layout';
@@ -15,7 +15,7 @@ import type { EventForm } from './useEventForm';
 
 /** The fields that the editor and Add missed event share. */
 export function EventFields({ form: { draft, updateDraft } }: { form: EventForm }): ReactElement {
-  const game = useGameSelector(({ state }) => state.game);
+  const { game } = useDeferredGameState();
   const teamOptions = TEAMS.map((team) => ({
     value: team,
     label: getTeamCode(game, team),

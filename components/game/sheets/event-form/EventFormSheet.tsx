@@ -6,7 +6,7 @@ import { SmallClockButton } from '@/components/game/SmallClockButton';
 import { useGameController, useGameSelector } from '@/contexts/GameContext';
 import { getPeriodLengthMs } from '@/domain/clock';
 import type { GameAction } from '@/domain/commands/types';
-import { previewAction } from '@/domain/previewAction';
+import { previewOutcome } from '@/domain/previewAction';
 import { findClockInputError, parseClockInput } from '@/domain/text/clockInput';
 import type { PeriodTime } from '@/domain/types';
 import { usePlayHaptic } from '@/hooks/usePlayHaptic';
@@ -53,7 +53,7 @@ export function EventFormSheet({
 
   function submitPreviewedAction(draftAction: GameAction): void {
     const { state, nowMs } = controller.snapshots.getState();
-    const { rejection, outcomeChange } = previewAction(state, draftAction, nowMs);
+    const { rejection, outcomeChange } = previewOutcome(state, draftAction, nowMs);
     if (rejection) rejectDraft();
     else if (outcomeChange) setPendingAction(draftAction);
     else if (!submitAction(draftAction).rejection) onClose();

@@ -1,9 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { SmallClockButton } from '@/components/game/SmallClockButton';
 import { Icon } from '@/components/Icon';
+import { useOverlayController } from '@/components/overlay/OverlayController';
+import { OverlayOutlet } from '@/components/overlay/OverlayOutlet';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { getDefaultPenaltyType, type Infraction } from '@/domain/infractions';
@@ -28,12 +30,12 @@ interface PenaltyFieldsProps {
 }
 
 export function PenaltyFields({ draft, format, team, isActive, onChange }: PenaltyFieldsProps): ReactElement {
-  const [isListOpen, setIsListOpen] = useState(false);
+  const overlays = useOverlayController<'infractions'>();
   const { playerNumber, penaltyType } = getPenaltyDetails(draft);
 
   function selectInfraction(infraction: Infraction): void {
     onChange({ ...draft, infraction });
-    setIsListOpen(false);
+    overlays.closeOverlay();
   }
 
   return (
@@ -51,7 +53,7 @@ export function PenaltyFields({ draft, format, team, isActive, onChange }: Penal
         <LabelledField label="Infraction" style={styles.flexible}>
           <Touchable
             aria-label={`Infraction, ${draft.infraction.label}`}
-            onPress={() => setIsListOpen(true)}
+            {...overlays.createPressProps('infractions')}
             style={styles.infraction}
           >
             <AppText variant="bodyStrong" numberOfLines={2} style={styles.flexible}>
@@ -68,16 +70,14 @@ export function PenaltyFields({ draft, format, team, isActive, onChange }: Penal
         disabled={getDefaultPenaltyType(draft.infraction) === 'game_misconduct'}
         onSelect={(selectedType) => onChange({ ...draft, selectedType })}
       />
-      {isListOpen && (
-        <Sheet
-          title="Infraction"
-          headerRight={<SmallClockButton />}
-          isScrollable={false}
-          onClose={() => setIsListOpen(false)}
-        >
-          <InfractionGrid format={format} selectedType={draft.selectedType} onSelect={selectInfraction} />
-        </Sheet>
-      )}
+      <OverlayOutlet
+        controller={overlays}
+        renderOverlay={(_, onClose) => (
+          <Sheet title="Infraction" headerRight={<SmallClockButton />} isScrollable={false} onClose={onClose}>
+            <InfractionGrid format={format} selectedType={draft.selectedType} onSelect={selectInfraction} />
+          </Sheet>
+        )}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { KEY_GAP } from '@/components/NumberPad';
-import { useGameState } from '@/contexts/GameContext';
+import { useDeferredGameState } from '@/contexts/GameContext';
 import type { PlayEvent } from '@/domain/events';
 import { getInfraction } from '@/domain/infractions';
 import { getPenaltyBox } from '@/domain/penalty-box/getPenaltyBox';
@@ -16,7 +16,7 @@ interface PlayerPenaltyTabsProps {
 
 /** Switches between the penalties that one player has in the box. Renders nothing for a single penalty. */
 export function PlayerPenaltyTabs({ event, onSelect }: PlayerPenaltyTabsProps): ReactElement | null {
-  const penalties = getPenaltyBox(useGameState())
+  const penalties = getPenaltyBox(useDeferredGameState())
     .entries[event.team].map(({ penalty, followingPenalties }) => [penalty, ...followingPenalties])
     .find((candidates) => candidates.some(({ eventId }) => eventId === event.id));
   if (!penalties || penalties.length < 2) return null;

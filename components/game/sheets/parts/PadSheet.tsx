@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -16,6 +16,7 @@ interface PadSheetProps extends SheetTitleProps, Pick<SheetProps, 'onClose' | 'i
   children: ReactNode;
   /** Above the fields in portrait, and above the pad in landscape. */
   actions?: ReactNode;
+  /** It can be a preview, so it follows a key after the frame that shows the key's digit. */
   message: ReactNode;
   /** In landscape, gives the fields their whole column by moving `message` to the pad's column. */
   isMessageAbovePad?: boolean;
@@ -43,6 +44,7 @@ export function PadSheet({
   ...sheetProps
 }: PadSheetProps): ReactElement {
   const isLandscape = useIsLandscape();
+  const deferredMessage = useDeferredValue(message);
   const handleKey = useStableCallback(onKey);
 
   return (
@@ -59,11 +61,11 @@ export function PadSheet({
           >
             {children}
           </SheetScrollView>
-          {!isMessageAbovePad && message}
+          {!isMessageAbovePad && deferredMessage}
         </View>
         <View style={[styles.column, isLandscape && styles.landscapeControls]}>
           {isLandscape && actions}
-          {isMessageAbovePad && message}
+          {isMessageAbovePad && deferredMessage}
           <NumberPad onKey={handleKey} hasDecimalPoint={hasDecimalPoint} />
           <View style={styles.buttons}>
             <Button

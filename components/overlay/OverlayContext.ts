@@ -7,19 +7,23 @@ export interface SheetOptions {
 }
 
 export interface OverlayEntry {
+  id: string;
   content: ReactNode;
   /** undefined for a dialog. */
   sheetOptions: SheetOptions | undefined;
+  isVisible: boolean;
 }
 
 export interface OverlayActions {
-  /** Adds the overlay on top, or replaces the content of an existing `id`. */
-  setOverlay: (id: string, entry: OverlayEntry) => void;
+  setOverlay: (entry: OverlayEntry) => void;
   removeOverlay: (id: string) => void;
   setFooterHeight: (height: number) => void;
 }
 
 export const OverlayContext = createContext<OverlayActions | null>(null);
+
+/** False inside an overlay that is mounted but not shown: before it opens, and just after it closes. */
+export const OverlayVisibilityContext = createContext(true);
 
 export function useOverlayActions(): OverlayActions {
   const actions = useContext(OverlayContext);

@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'reac
 import { StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
-import type { SheetOptions } from '@/components/OverlayContext';
+import type { SheetOptions } from './OverlayContext';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { colors } from '@/styles/colors';
 
@@ -13,11 +13,12 @@ const SWIPE_CLOSE_REQUEST = 0;
 const NO_HEADER = <View />;
 
 interface SheetHostProps {
-  /** undefined while no sheet is open. */
-  options: SheetOptions | undefined;
-  /** True while another overlay is above the sheet. */
-  isCovered: boolean;
-  children: ReactNode;
+  /** Absent while the host is empty. */
+  options?: SheetOptions;
+  isVisible: boolean;
+  /** True for the topmost visible overlay, the only one that a screen reader reaches. */
+  isOnTop: boolean;
+  children?: ReactNode;
 }
 
 /**
@@ -25,7 +26,7 @@ interface SheetHostProps {
  * several frames to measure and position itself; content that mounts inside it shows in the next one.
  * It supplies the drag gesture, its coordination with scrolling, and keyboard avoidance.
  */
-export function SheetHost({ options, isCovered, children }: SheetHostProps): ReactElement {
+export function SheetHost({ options, isVisible, isOnTop, children }: SheetHostProps): ReactElement {
   const sheetRef = useRef<ActionSheetRef>(null);
   useLayoutEffect(() => sheetRef.current?.show(), []);
 
@@ -44,8 +45,8 @@ export function SheetHost({ options, isCovered, children }: SheetHostProps): Rea
   return (
     <View
       collapsable={false}
-      aria-hidden={!options || isCovered}
-      style={[StyleSheet.absoluteFill, styles.host, options ? styles.open : styles.closed]}
+      aria-hidden={!isOnTop}
+      style={[StyleSheet.absoluteFill, styles.host, !isVisible && styles.hidden]}
     >
       <ActionSheet
         ref={sheetRef}
@@ -61,7 +62,7 @@ export function SheetHost({ options, isCovered, children }: SheetHostProps): Rea
         CustomHeaderComponent={NO_HEADER}
         openAnimationConfig={SETTLE_ANIMATION}
         closeAnimationConfig={CLOSE_ANIMATION}
-        containerStyle={options ? styles.container : { ...styles.container, ...styles.closed }}
+        containerStyle={isVisible ? styles.container : { ...styles.container, ...styles.hidden }}
         onRequestClose={handleCloseRequest}
         onClose={handleClose}
       >
@@ -72,9 +73,8 @@ export function SheetHost({ options, isCovered, children }: SheetHostProps): Rea
 }
 
 const styles = StyleSheet.create({
-  host: { zIndex: 0, overflow: 'hidden' },
-  open: { backgroundColor: colors.backdrop },
-  closed: { pointerEvents: 'none' },
+  host: { zIndex: 0, overflow: 'hidden', backgroundColor: colors.backdrop },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   // At 100% the open position is 0, which ActionSheet treats as unset when it returns from a refused drag.
   container: { height: '99.5%', backgroundColor: 'transparent' },
 });

@@ -2,8 +2,8 @@ import { use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { useOverlayActions, type SheetOptions } from '@/components/OverlayContext';
-import { OverlayLayer } from '@/components/OverlayLayer';
+import { OverlayVisibilityContext, useOverlayActions, type SheetOptions } from './OverlayContext';
+import { OverlayLayer } from './OverlayLayer';
 import { GameContext } from '@/contexts/GameContext';
 import { useStableCallback } from '@/hooks/useStableCallback';
 
@@ -18,29 +18,34 @@ interface OverlayProps {
 }
 
 /**
- * A portal into `OverlayProvider`. `children` see the contexts above that provider and `GameContext`,
- * and no other context of the screen that renders the overlay.
+ * A portal into `OverlayProvider`. `children` see the contexts above that provider, `GameContext` and
+ * `OverlayVisibilityContext`, and no other context of the screen that renders the overlay.
  */
 export function Overlay({ onDismiss, sheetOptions, children }: OverlayProps): null {
   const id = useId();
   const controller = use(GameContext);
+  const isVisible = use(OverlayVisibilityContext);
   const { setOverlay, removeOverlay } = useOverlayActions();
   const dismissOverlay = useStableCallback(onDismiss);
   // New children pass through a store, so that a key press does not re-render the provider.
   const [contentStore] = useState<ContentStore>(() => createStore(() => ({ children })));
 
+  const [layer] = useState(() => (
+    <OverlayLayer onDismiss={dismissOverlay}>
+      <OverlayContent store={contentStore} />
+    </OverlayLayer>
+  ));
+
   useLayoutEffect(() => contentStore.setState({ children }), [contentStore, children]);
 
   useLayoutEffect(() => {
     const content = (
-      <GameContext key={id} value={controller}>
-        <OverlayLayer onDismiss={dismissOverlay}>
-          <OverlayContent store={contentStore} />
-        </OverlayLayer>
+      <GameContext value={controller}>
+        <OverlayVisibilityContext value={isVisible}>{layer}</OverlayVisibilityContext>
       </GameContext>
     );
-    setOverlay(id, { content, sheetOptions });
-  }, [id, controller, dismissOverlay, contentStore, sheetOptions, setOverlay]);
+    setOverlay({ id, content, sheetOptions, isVisible });
+  }, [id, controller, layer, sheetOptions, isVisible, setOverlay]);
 
   useLayoutEffect(() => () => removeOverlay(id), [id, removeOverlay]);
 
