@@ -1,18 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
 import { Button, type ButtonTone } from '@/components/Button';
 import { DismissArea } from '@/components/DismissArea';
 import { Overlay } from '@/components/overlay/Overlay';
+import { useOpeningProgress } from '@/components/overlay/useOpeningProgress';
 import { markLeftToRight } from '@/domain/text/bidi';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { colors } from '@/styles/colors';
 import { radii, shadows, spacing } from '@/styles/layout';
 
-const FADE_IN = FadeIn.duration(120);
+const INITIAL_SCALE = 0.96;
 
 interface DialogAction {
   label: string;
@@ -47,16 +48,20 @@ export function ConfirmDialog({
   const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
   const paddingVertical = Math.max(insets.top, insets.bottom, spacing.md);
+  const progress = useOpeningProgress();
+  const openStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: interpolate(progress.get(), [0, 1], [INITIAL_SCALE, 1]) }],
+  }));
   const cancelAction: DialogAction = { label: cancelLabel, tone: 'secondary', onPress: onCancel };
 
   return (
     <Overlay onDismiss={onCancel}>
-      <Animated.View entering={FADE_IN} style={[styles.backdrop, { paddingVertical }]}>
+      <View style={[styles.backdrop, { paddingVertical }]}>
         <DismissArea onPress={onCancel} />
-        <View
+        <Animated.View
           role="alertdialog"
           aria-label={title}
-          style={[styles.dialog, isLandscape && styles.landscapeDialog]}
+          style={[styles.dialog, isLandscape && styles.landscapeDialog, openStyle]}
         >
           <View style={styles.header}>
             <AppText role="heading" variant="heading" style={styles.flexible}>
@@ -86,8 +91,8 @@ export function ConfirmDialog({
               <Button key={action.label} {...action} size="compact" style={isLandscape && styles.flexible} />
             ))}
           </View>
-        </View>
-      </Animated.View>
+        </Animated.View>
+      </View>
     </Overlay>
   );
 }

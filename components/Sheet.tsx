@@ -61,8 +61,8 @@ export function Sheet({
     [closeSheet, isCloseGuarded, hasTextInput],
   );
   return (
-    <Overlay onDismiss={onClose} sheetOptions={sheetOptions}>
-      <SheetFrame accessibilityLabel={fullTitle} onClose={onClose}>
+    <Overlay onDismiss={closeSheet} sheetOptions={sheetOptions}>
+      <SheetFrame accessibilityLabel={fullTitle} onClose={closeSheet}>
         <View style={styles.header}>
           <View style={styles.titles}>
             <AppText role="heading" variant="heading" numberOfLines={2} style={titleStyle}>
@@ -80,7 +80,7 @@ export function Sheet({
             )}
           </View>
           {headerRight}
-          {hasCloseButton && <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />}
+          {hasCloseButton && <IconButton icon="close" accessibilityLabel="Close" onPress={closeSheet} />}
         </View>
         {isScrollable ? (
           <SheetScrollView

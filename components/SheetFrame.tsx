@@ -1,10 +1,10 @@
-import { use, useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DismissArea } from '@/components/DismissArea';
-import { OverlayVisibilityContext } from '@/components/overlay/OverlayContext';
+import { useOpeningProgress } from '@/components/overlay/useOpeningProgress';
 import { useCurrentToast } from '@/contexts/ToastContext';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { colors } from '@/styles/colors';
@@ -14,7 +14,6 @@ const MAX_LANDSCAPE_WIDTH = 860;
 /** Keeps the clock button of a full-height sheet out from under a toast, which is as wide as a portrait screen. */
 const TOAST_CLEARANCE = 56;
 const OPEN_DISTANCE = 32;
-const OPEN_ANIMATION = { duration: 140, easing: Easing.out(Easing.cubic) };
 
 interface SheetFrameProps {
   accessibilityLabel: string;
@@ -24,17 +23,14 @@ interface SheetFrameProps {
 
 /** The visible surface of a sheet, at the bottom of `SheetHost`. A tap above it closes the sheet. */
 export function SheetFrame({ accessibilityLabel, onClose, children }: SheetFrameProps): ReactElement {
-  const isVisible = use(OverlayVisibilityContext);
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const paddingTop = useCurrentToast() && !isLandscape ? TOAST_CLEARANCE : 0;
   const maxWidth = isLandscape ? MAX_LANDSCAPE_WIDTH : sizes.maxContentWidth;
-  const offsetY = useSharedValue(OPEN_DISTANCE);
-  const openStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-
-  useEffect(() => {
-    if (isVisible) offsetY.set(withTiming(0, OPEN_ANIMATION));
-  }, [isVisible, offsetY]);
+  const progress = useOpeningProgress();
+  const openStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: OPEN_DISTANCE * (1 - progress.get()) }],
+  }));
 
   return (
     <View style={[styles.frame, { paddingTop, paddingLeft: insets.left, paddingRight: insets.right }]}>

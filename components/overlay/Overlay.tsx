@@ -1,11 +1,12 @@
-import { use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { use, useId, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { OverlayVisibilityContext, useOverlayActions, type SheetOptions } from './OverlayContext';
-import { OverlayLayer } from './OverlayLayer';
 import { GameContext } from '@/contexts/GameContext';
 import { useStableCallback } from '@/hooks/useStableCallback';
+
+import { OverlayVisibilityContext, useOverlayActions, type SheetOptions } from './OverlayContext';
+import { OverlayLayer } from './OverlayLayer';
 
 type ContentStore = StoreApi<{ children: ReactNode }>;
 
@@ -30,22 +31,23 @@ export function Overlay({ onDismiss, sheetOptions, children }: OverlayProps): nu
   // New children pass through a store, so that a key press does not re-render the provider.
   const [contentStore] = useState<ContentStore>(() => createStore(() => ({ children })));
 
-  const [layer] = useState(() => (
-    <OverlayLayer onDismiss={dismissOverlay}>
-      <OverlayContent store={contentStore} />
-    </OverlayLayer>
-  ));
+  const content = useMemo(
+    () => (
+      <GameContext value={controller}>
+        <OverlayLayer onDismiss={dismissOverlay}>
+          <OverlayContent store={contentStore} />
+        </OverlayLayer>
+      </GameContext>
+    ),
+    [controller, dismissOverlay, contentStore],
+  );
 
   useLayoutEffect(() => contentStore.setState({ children }), [contentStore, children]);
 
-  useLayoutEffect(() => {
-    const content = (
-      <GameContext value={controller}>
-        <OverlayVisibilityContext value={isVisible}>{layer}</OverlayVisibilityContext>
-      </GameContext>
-    );
-    setOverlay({ id, content, sheetOptions, isVisible });
-  }, [id, controller, layer, sheetOptions, isVisible, setOverlay]);
+  useLayoutEffect(
+    () => setOverlay({ id, content, sheetOptions, isVisible }),
+    [id, content, sheetOptions, isVisible, setOverlay],
+  );
 
   useLayoutEffect(() => () => removeOverlay(id), [id, removeOverlay]);
 

@@ -1,12 +1,13 @@
-import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { startTransition, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { ToastHost } from '@/components/ToastHost';
 
+import { DoubleTapGuard, type TouchPosition } from './DoubleTapGuard';
 import { OverlayContext, type OverlayActions } from './OverlayContext';
+import { OverlayHost } from './OverlayHost';
 import { EMPTY_STACK, removeLayer, setLayer, type OverlayStack } from './overlayStack';
 import { SheetHost } from './SheetHost';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /**
  * ActionSheet keeps gesture state for as long as it is mounted, so each sheet takes a spare host of its own.
@@ -34,7 +35,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   const visibleIds = stack.layers.filter((layer) => layer.isVisible).map((layer) => layer.id);
   const hasOverlay = visibleIds.length > 0;
   const topId = visibleIds.at(-1);
-  const { recordTouch, guard } = useDoubleTapGuard(visibleIds.join());
+  const latestTouchRef = useRef<TouchPosition>(null);
 
   const [actions] = useState<OverlayActions>({
     setOverlay: (entry) => setStack((current) => setLayer(current, entry)),
@@ -42,20 +43,21 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
     setFooterHeight,
   });
 
+  function recordTouch({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean {
+    latestTouchRef.current = { pageX, pageY };
+    // The root never claims the touch.
+    return false;
+  }
+
   const layers = stack.layers.map(({ id, hostKey, content, sheetOptions, isVisible }) =>
     sheetOptions ? (
       <SheetHost key={hostKey} options={sheetOptions} isVisible={isVisible} isOnTop={id === topId}>
         {content}
       </SheetHost>
     ) : (
-      <View
-        key={id}
-        collapsable={false}
-        aria-hidden={id !== topId}
-        style={[StyleSheet.absoluteFill, !isVisible && styles.hidden]}
-      >
+      <OverlayHost key={id} isVisible={isVisible} isOnTop={id === topId}>
         {content}
-      </View>
+      </OverlayHost>
     ),
   );
   const spareHost = <SheetHost key={stack.spareHostKey} isVisible={false} isOnTop={false} />;
@@ -67,7 +69,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
           {children}
         </View>
         {hasSpareHost ? [...layers, spareHost] : layers}
-        {guard}
+        <DoubleTapGuard layersKey={visibleIds.join()} latestTouchRef={latestTouchRef} />
         <ToastHost edge={hasOverlay ? 'top' : 'bottom'} footerHeight={footerHeight} />
       </View>
     </OverlayContext>
@@ -76,5 +78,4 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 
 const styles = StyleSheet.create({
   root: { flex: 1, overflow: 'hidden' },
-  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -1,10 +1,12 @@
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
-import type { SheetOptions } from './OverlayContext';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { colors } from '@/styles/colors';
+
+import type { SheetOptions } from './OverlayContext';
+import { OverlayHost, type OverlayHostProps } from './OverlayHost';
 
 const SETTLE_ANIMATION = { mass: 1, stiffness: 900, damping: 56, overshootClamping: true };
 const CLOSE_ANIMATION = { duration: 140 };
@@ -12,13 +14,9 @@ const CLOSE_ANIMATION = { duration: 140 };
 const SWIPE_CLOSE_REQUEST = 0;
 const NO_HEADER = <View />;
 
-interface SheetHostProps {
+interface SheetHostProps extends OverlayHostProps {
   /** Absent while the host is empty. */
   options?: SheetOptions;
-  isVisible: boolean;
-  /** True for the topmost visible overlay, the only one that a screen reader reaches. */
-  isOnTop: boolean;
-  children?: ReactNode;
 }
 
 /**
@@ -43,11 +41,7 @@ export function SheetHost({ options, isVisible, isOnTop, children }: SheetHostPr
   });
 
   return (
-    <View
-      collapsable={false}
-      aria-hidden={!isOnTop}
-      style={[StyleSheet.absoluteFill, styles.host, !isVisible && styles.hidden]}
-    >
+    <OverlayHost isVisible={isVisible} isOnTop={isOnTop} style={styles.host}>
       <ActionSheet
         ref={sheetRef}
         isModal={false}
@@ -62,19 +56,18 @@ export function SheetHost({ options, isVisible, isOnTop, children }: SheetHostPr
         CustomHeaderComponent={NO_HEADER}
         openAnimationConfig={SETTLE_ANIMATION}
         closeAnimationConfig={CLOSE_ANIMATION}
-        containerStyle={isVisible ? styles.container : { ...styles.container, ...styles.hidden }}
+        containerStyle={styles.container}
         onRequestClose={handleCloseRequest}
         onClose={handleClose}
       >
         {children}
       </ActionSheet>
-    </View>
+    </OverlayHost>
   );
 }
 
 const styles = StyleSheet.create({
   host: { zIndex: 0, overflow: 'hidden', backgroundColor: colors.backdrop },
-  hidden: { opacity: 0, pointerEvents: 'none' },
   // At 100% the open position is 0, which ActionSheet treats as unset when it returns from a refused drag.
   container: { height: '99.5%', backgroundColor: 'transparent' },
 });

@@ -19,6 +19,10 @@
       #root {
         display: flex;
       }
+      /* On a phone, nothing inside a hidden overlay takes a touch. In a browser, the sheet library's views do. */
+      [data-testid='hidden-overlay'] {
+        clip-path: inset(50%);
+      }
     </style>
   </head>
   <body>

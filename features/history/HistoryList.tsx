@@ -1,9 +1,10 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { SectionLabel } from '@/components/SectionLabel';
 import { formatMonth } from '@/domain/text/formatDates';
 import type { Game } from '@/domain/types';
+import { useScreenLinks } from '@/hooks/useScreenLinks';
 import { spacing } from '@/styles/layout';
 
 import { SwipeableGameCard } from './SwipeableGameCard';
@@ -30,7 +31,8 @@ function insertMonthHeadings(games: readonly Game[]): HistoryItem[] {
 }
 
 export function HistoryList({ games, footer, onEndReached }: HistoryListProps): ReactElement {
-  const items = useMemo(() => insertMonthHeadings(games), [games]);
+  const items = insertMonthHeadings(games);
+  const createLink = useScreenLinks();
   const [revealedGameId, setRevealedGameId] = useState<string | null>(null);
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {
@@ -40,6 +42,7 @@ export function HistoryList({ games, footer, onEndReached }: HistoryListProps): 
         game={item.game}
         isRevealed={item.game.id === revealedGameId}
         onRevealedGameChange={setRevealedGameId}
+        createLink={createLink}
       />
     );
   }

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Game } from '@/domain/types';
 import { usePlayHaptic } from '@/hooks/usePlayHaptic';
-import { useScreenLink } from '@/hooks/useScreenLink';
+import type { ScreenLinkFactory } from '@/hooks/useScreenLinks';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 
@@ -25,16 +25,18 @@ interface SwipeableGameCardProps {
   /** True while the Delete button is showing. */
   isRevealed: boolean;
   onRevealedGameChange: (gameId: string | null) => void;
+  createLink: ScreenLinkFactory;
 }
 
 export const SwipeableGameCard = memo(function SwipeableGameCard({
   game,
   isRevealed,
   onRevealedGameChange,
+  createLink,
 }: SwipeableGameCardProps): ReactElement {
   const { deleteGame } = useServices().deleter;
   const playHaptic = usePlayHaptic();
-  const summaryLink = useScreenLink(getSummaryPath(game.id));
+  const summaryLink = createLink(getSummaryPath(game.id));
 
   function handleDelete(): void {
     playHaptic('warning');

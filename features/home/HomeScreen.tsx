@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { GameContext } from '@/contexts/GameContext';
 import { useFinishedGames } from '@/hooks/useFinishedGames';
-import { useScreenLink } from '@/hooks/useScreenLink';
+import { useScreenLinks } from '@/hooks/useScreenLinks';
 import { useUnfinishedGame } from '@/hooks/useUnfinishedGame';
 import { spacing } from '@/styles/layout';
 
@@ -21,16 +21,15 @@ import { Welcome } from './Welcome';
 const RECENT_GAME_COUNT = 4;
 
 function HomeHeader(): ReactElement {
-  const historyLink = useScreenLink('/history');
-  const settingsLink = useScreenLink('/settings');
+  const createLink = useScreenLinks();
   return (
     <ScreenHeader
       title="Stoptime"
       left={<Logo />}
       right={
         <>
-          <IconButton icon="time-outline" accessibilityLabel="History" {...historyLink} />
-          <IconButton icon="settings-outline" accessibilityLabel="Settings" {...settingsLink} />
+          <IconButton icon="time-outline" accessibilityLabel="History" {...createLink('/history')} />
+          <IconButton icon="settings-outline" accessibilityLabel="Settings" {...createLink('/settings')} />
         </>
       }
     />
@@ -39,7 +38,7 @@ function HomeHeader(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const unfinishedGame = useUnfinishedGame();
-  const setupLink = useScreenLink('/setup');
+  const createLink = useScreenLinks();
   const { games, query } = useFinishedGames(RECENT_GAME_COUNT);
 
   function renderFinishedGames(): ReactElement | null {
@@ -55,7 +54,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       isScrollable
       header={<HomeHeader />}
-      mainButton={<MainButton label="New game" icon="add" {...setupLink} />}
+      mainButton={<MainButton label="New game" icon="add" {...createLink('/setup')} />}
       contentStyle={styles.content}
     >
       {unfinishedGame && (

@@ -6,24 +6,26 @@ import { GameCard } from '@/components/game/GameCard';
 import { getSummaryPath } from '@/components/navigation';
 import { SectionLabel } from '@/components/SectionLabel';
 import type { Game } from '@/domain/types';
-import { useScreenLink } from '@/hooks/useScreenLink';
+import { useScreenLinks } from '@/hooks/useScreenLinks';
 import { spacing } from '@/styles/layout';
 
-function RecentGame({ game }: { game: Game }): ReactElement {
-  return <GameCard game={game} {...useScreenLink(getSummaryPath(game.id))} />;
-}
-
 export function RecentGames({ games }: { games: readonly Game[] }): ReactElement {
-  const historyLink = useScreenLink('/history');
+  const createLink = useScreenLinks();
   return (
     <View>
       <View style={styles.header}>
         <SectionLabel>Recent games</SectionLabel>
-        <Button label="All games" tone="link" size="compact" {...historyLink} style={styles.link} />
+        <Button
+          label="All games"
+          tone="link"
+          size="compact"
+          {...createLink('/history')}
+          style={styles.link}
+        />
       </View>
       <View style={styles.list}>
         {games.map((game) => (
-          <RecentGame key={game.id} game={game} />
+          <GameCard key={game.id} game={game} {...createLink(getSummaryPath(game.id))} />
         ))}
       </View>
     </View>

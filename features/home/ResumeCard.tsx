@@ -11,7 +11,7 @@ import { getRemainingMs, hasClock } from '@/domain/clock';
 import { getShootout } from '@/domain/shootout';
 import { formatClockTime, formatPhase, formatScore } from '@/domain/text/format';
 import type { Game } from '@/domain/types';
-import { useScreenLink } from '@/hooks/useScreenLink';
+import { useScreenLinks } from '@/hooks/useScreenLinks';
 import { colors } from '@/styles/colors';
 import { spacing } from '@/styles/layout';
 
@@ -38,7 +38,7 @@ function ClockDigits(): ReactElement {
 export function ResumeCard(): ReactElement {
   const state = useFocusedGameSelector((snapshot) => snapshot.state);
   const { game } = state;
-  const liveGameLink = useScreenLink(getLiveGamePath(game.id));
+  const createLink = useScreenLinks();
 
   return (
     <Card tint="matchup" style={styles.card}>
@@ -55,7 +55,7 @@ export function ResumeCard(): ReactElement {
         </View>
       </View>
       <ScoreHeader game={game} />
-      <Button label="Resume game" tone="success" icon="play" {...liveGameLink} />
+      <Button label="Resume game" tone="success" icon="play" {...createLink(getLiveGamePath(game.id))} />
     </Card>
   );
 }

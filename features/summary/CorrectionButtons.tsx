@@ -29,7 +29,7 @@ export function CorrectionButtons({ state }: SectionProps): ReactElement {
         label={REOPEN_LABELS[plan.kind]}
         tone="secondary"
         size="compact"
-        onPress={() => overlays.openOverlay('reopen')}
+        {...overlays.createPressProps('reopen')}
         style={styles.button}
       />
       <OverlayOutlet

@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmActionDialog, type ActionConfirmation } from '@/components/game/ConfirmActionDialog';
+import { useOverlayController } from '@/components/overlay/OverlayController';
+import { OverlayOutlet } from '@/components/overlay/OverlayOutlet';
 import { useDeferredGameState } from '@/contexts/GameContext';
 import { findPlayEvent, type PlayEvent } from '@/domain/events';
 import { getTeamName } from '@/domain/teams';
 import { describeEventStatus } from '@/domain/text/describeEntries';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 import { CoincidentalField } from './event-form/CoincidentalField';
 import { createEditAction } from './event-form/draftActions';
@@ -41,12 +44,12 @@ function EventEditor({ event, onSwitch, onClose }: EventEditorProps): ReactEleme
   const state = useDeferredGameState();
   const form = useEventForm(() => createEventDraft(state, event));
   const { initialDraft, draft, isChanged } = form;
-  const [confirmation, setConfirmation] = useState<ActionConfirmation | null>(null);
+  const confirmations = useOverlayController<ActionConfirmation>();
 
-  function handleSubmitted(): void {
-    setConfirmation(null);
+  const handleSubmitted = useStableCallback(() => {
+    confirmations.closeOverlay();
     if (!isChanged) onClose();
-  }
+  });
 
   return (
     <>
@@ -56,9 +59,7 @@ function EventEditor({ event, onSwitch, onClose }: EventEditorProps): ReactEleme
         titlePrefix={{ text: getTeamName(state.game, draft.team), team: draft.team }}
         subtitle={describeEventStatus(state, event)}
         createAction={(time) => (isChanged ? createEditAction(event.id, initialDraft, draft, time) : null)}
-        actions={
-          <EventActions event={event} onSubmitted={handleSubmitted} onRequestConfirmation={setConfirmation} />
-        }
+        actions={<EventActions event={event} onSubmitted={handleSubmitted} confirmations={confirmations} />}
         submitLabel="Save"
         onClose={onClose}
       >
@@ -70,13 +71,12 @@ function EventEditor({ event, onSwitch, onClose }: EventEditorProps): ReactEleme
           onChange={(coincidentalChoice) => form.updateDraft({ coincidentalChoice })}
         />
       </EventFormSheet>
-      {confirmation && (
-        <ConfirmActionDialog
-          {...confirmation}
-          onCancel={() => setConfirmation(null)}
-          onSubmitted={handleSubmitted}
-        />
-      )}
+      <OverlayOutlet
+        controller={confirmations}
+        renderOverlay={(confirmation, onCancel) => (
+          <ConfirmActionDialog {...confirmation} onCancel={onCancel} onSubmitted={handleSubmitted} />
+        )}
+      />
     </>
   );
 }

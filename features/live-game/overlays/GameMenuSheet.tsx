@@ -12,6 +12,7 @@ import { useDeferredGameState } from '@/contexts/GameContext';
 import { hasClock } from '@/domain/clock';
 import { formatPeriodName } from '@/domain/text/format';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
+import type { OpeningPressProps } from '@/hooks/usePressPreparation';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 
@@ -40,8 +41,8 @@ export function GameMenuSheet({ onClose }: { onClose: () => void }): ReactElemen
   const isLandscape = useIsLandscape();
   const overlays = useLiveOverlays();
   const phaseActions = usePhaseActions();
-  const openConfirmation = (confirmation: ActionConfirmation): void =>
-    overlays.openOverlay({ kind: 'confirmation', confirmation });
+  const createConfirmationProps = (confirmation: ActionConfirmation): OpeningPressProps =>
+    overlays.createPressProps({ kind: 'confirmation', confirmation });
 
   function exitToHome(): void {
     onClose();
@@ -63,12 +64,12 @@ export function GameMenuSheet({ onClose }: { onClose: () => void }): ReactElemen
     game.status === 'live' && {
       label: 'End period',
       icon: 'flag-outline',
-      onPress: () => openConfirmation(createEndPeriodConfirmation(game.currentPeriod)),
+      ...createConfirmationProps(createEndPeriodConfirmation(game.currentPeriod)),
     },
     {
       label: 'End game',
       icon: 'stop-circle-outline',
-      onPress: () => openConfirmation(END_GAME_CONFIRMATION),
+      ...createConfirmationProps(END_GAME_CONFIRMATION),
     },
     { label: 'Exit to Home', icon: 'home-outline', onPress: exitToHome },
   ];

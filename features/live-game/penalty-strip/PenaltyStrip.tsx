@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -35,7 +35,8 @@ export function PenaltyStrip(): ReactElement {
 }
 
 export function PenaltyColumn({ team }: { team: Team }): ReactElement {
-  const entryKeys = useGameSelector(useShallow(({ state }) => listEntryKeys(state, team)));
+  // The strength and the penalty minutes answer a tap first; a new row follows with the feed's.
+  const entryKeys = useDeferredValue(useGameSelector(useShallow(({ state }) => listEntryKeys(state, team))));
   return (
     <FlatList
       data={entryKeys}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import type { ActionConfirmation } from '@/components/game/ConfirmActionDialog';
 import { createUndoConfirmation } from '@/components/game/createUndoConfirmation';
+import type { OverlayController } from '@/components/overlay/OverlayController';
 import { useDeferredGameState } from '@/contexts/GameContext';
 import { getPenalty, type PlayEvent } from '@/domain/events';
 import { describeEvent } from '@/domain/text/describeEvents';
@@ -32,11 +33,11 @@ function createRestoreConfirmation(state: GameState, event: PlayEvent): ActionCo
 interface EventActionsProps {
   event: PlayEvent;
   onSubmitted: () => void;
-  onRequestConfirmation: (confirmation: ActionConfirmation) => void;
+  confirmations: OverlayController<ActionConfirmation>;
 }
 
 /** Release, undo and restore. They act on the saved event, apart from the draft. */
-export function EventActions({ event, onSubmitted, onRequestConfirmation }: EventActionsProps): ReactElement {
+export function EventActions({ event, onSubmitted, confirmations }: EventActionsProps): ReactElement {
   const state = useDeferredGameState();
   const submitAction = useSubmitAction();
   const releaseActionType = findReleaseActionType(state, event);
@@ -61,7 +62,7 @@ export function EventActions({ event, onSubmitted, onRequestConfirmation }: Even
         tone={event.undone ? 'success' : 'dangerSubtle'}
         size="compact"
         icon={event.undone ? 'arrow-redo' : 'arrow-undo'}
-        onPress={() => onRequestConfirmation(confirmation)}
+        {...confirmations.createPressProps(confirmation)}
         style={styles.button}
       />
     </View>

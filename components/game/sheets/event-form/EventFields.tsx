@@ -25,7 +25,8 @@ export function EventFields({ form: { draft, updateDraft } }: { form: EventForm 
     value: index + 1,
     label: formatPeriod(index + 1),
   }));
-  const detailProps = { team: draft.team, isActive: !isClockActive(draft) };
+  const isTimeActive = isClockActive(draft);
+  const detailProps = { team: draft.team, isActive: !isTimeActive };
 
   return (
     <>
@@ -49,7 +50,10 @@ export function EventFields({ form: { draft, updateDraft } }: { form: EventForm 
       </View>
       <TimeField
         game={game}
-        draft={draft}
+        clock={draft.clock}
+        period={draft.period}
+        team={draft.team}
+        isActive={isTimeActive}
         onChange={(clock) => updateDraft({ clock, isClockSelected: true })}
       />
       {draft.type === 'goal' && (

@@ -10,7 +10,8 @@ import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
 import { getDefaultPenaltyType, type Infraction } from '@/domain/infractions';
 import { selectPlayerField } from '@/domain/text/playerNumberInput';
-import type { GameFormat, Team } from '@/domain/types';
+import type { GameFormat, PenaltyType, Team } from '@/domain/types';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { colors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
 
@@ -33,10 +34,11 @@ export function PenaltyFields({ draft, format, team, isActive, onChange }: Penal
   const overlays = useOverlayController<'infractions'>();
   const { playerNumber, penaltyType } = getPenaltyDetails(draft);
 
-  function selectInfraction(infraction: Infraction): void {
+  const selectType = useStableCallback((selectedType: PenaltyType) => onChange({ ...draft, selectedType }));
+  const selectInfraction = useStableCallback((infraction: Infraction) => {
     onChange({ ...draft, infraction });
     overlays.closeOverlay();
-  }
+  });
 
   return (
     <>
@@ -68,7 +70,7 @@ export function PenaltyFields({ draft, format, team, isActive, onChange }: Penal
         team={team}
         selectedType={penaltyType}
         disabled={getDefaultPenaltyType(draft.infraction) === 'game_misconduct'}
-        onSelect={(selectedType) => onChange({ ...draft, selectedType })}
+        onSelect={selectType}
       />
       <OverlayOutlet
         controller={overlays}

@@ -11,16 +11,15 @@ import type { GameFormat } from '@/domain/types';
 import { LabelledField } from '../parts/LabelledField';
 import { PadField } from '../parts/PadField';
 import { StepButton } from '../parts/StepButton';
-import { isClockActive, type EventDraft } from './eventDraft';
+import type { EventDraft } from './eventDraft';
 
-interface TimeFieldProps {
+interface TimeFieldProps extends Pick<EventDraft, 'clock' | 'period' | 'team'> {
   game: GameFormat;
-  draft: EventDraft;
+  isActive: boolean;
   onChange: (clock: ClockInput) => void;
 }
 
-export function TimeField({ game, draft, onChange }: TimeFieldProps): ReactElement {
-  const { clock, period, team } = draft;
+export function TimeField({ game, clock, period, team, isActive, onChange }: TimeFieldProps): ReactElement {
   const range = { minimumMs: 0, maximumMs: getPeriodLengthMs(game, period) };
 
   function renderStepButton(stepSec: number, direction: 'earlier' | 'later'): ReactElement {
@@ -44,7 +43,7 @@ export function TimeField({ game, draft, onChange }: TimeFieldProps): ReactEleme
         <PadField
           accessibilityLabel="Time"
           text={formatClockKeys(clock.keys)}
-          isActive={isClockActive(draft)}
+          isActive={isActive}
           activeColor={team}
           onPress={() => onChange({ ...clock, isAppending: false })}
           style={styles.field}

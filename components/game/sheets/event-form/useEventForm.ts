@@ -20,12 +20,16 @@ export function useEventForm(createInitialDraft: () => EventDraft): EventForm {
   const [draft, setDraft] = useState(initialDraft);
   const [pendingExit, setPendingExit] = useState<EventForm['pendingExit']>(null);
   const isChanged = isDraftChanged(initialDraft, draft);
+  // Declared apart from the result, so that their identity survives a change of the draft.
+  const updateDraft: EventForm['updateDraft'] = (changes) =>
+    setDraft((current) => ({ ...current, ...changes }));
+  const pressKey = (key: string): void => setDraft((current) => applyDraftKey(current, key));
   return {
     initialDraft,
     draft,
     isChanged,
-    updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
-    pressKey: (key) => setDraft((current) => applyDraftKey(current, key)),
+    updateDraft,
+    pressKey,
     requestExit: (onExit) => (isChanged ? setPendingExit({ onExit }) : onExit()),
     pendingExit,
     cancelExit: () => setPendingExit(null),

@@ -45,7 +45,10 @@ export function PadSheet({
 }: PadSheetProps): ReactElement {
   const isLandscape = useIsLandscape();
   const deferredMessage = useDeferredValue(message);
+  // With stable handlers, a key re-renders neither the pad nor the buttons.
   const handleKey = useStableCallback(onKey);
+  const handleSubmit = useStableCallback(onSubmit);
+  const handleCancel = useStableCallback(onCancel ?? sheetProps.onClose);
 
   return (
     <Sheet {...sheetProps} isScrollable={false} hasCloseButton={false} headerRight={<SmallClockButton />}>
@@ -72,10 +75,10 @@ export function PadSheet({
               label={cancelLabel}
               tone="secondary"
               size="compact"
-              onPress={onCancel ?? sheetProps.onClose}
+              onPress={handleCancel}
               style={styles.flexible}
             />
-            <Button label={submitLabel} size="compact" onPress={onSubmit} style={styles.flexible} />
+            <Button label={submitLabel} size="compact" onPress={handleSubmit} style={styles.flexible} />
           </View>
         </View>
       </View>
