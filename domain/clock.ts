@@ -1,4 +1,4 @@
-import type { Game, GameFormat } from './types';
+import type { Game, GameFormat, PeriodTime } from './types';
 
 export const REGULATION_PERIOD_COUNT = 3;
 export const CLOCK_ADJUSTMENT_MS = 10_000;
@@ -49,4 +49,9 @@ export function roundUpToClockDigit(remainingMs: number): number {
 export function getMsUntilDigitChange(remainingMs: number): number {
   const stepMs = remainingMs > 60_000 ? 1000 : 100;
   return remainingMs % stepMs || stepMs;
+}
+
+/** Negative when `first` is earlier in the game than `second`. */
+export function comparePeriodTimes(first: PeriodTime, second: PeriodTime): number {
+  return first.period - second.period || second.clockMs - first.clockMs;
 }

@@ -12,26 +12,39 @@ export function deriveState(state: GameState, nowMs: number): GameState {
   const isFinal = state.game.status === 'final';
   const penaltyEnds = listPenaltyEnds(state, box);
 
-  const events: GameEvent[] = [];
-  for (const event of state.events) {
-    const goal = event.type === 'goal' ? box.goals.get(event.id) : undefined;
-    const penaltyEnd = event.type === 'penalty_end' ? penaltyEnds.get(event.id) : undefined;
-    if (goal) events.push(applyChanges(event, { strength: goal.strength }));
-    else if (penaltyEnd) events.push(applyChanges(event, penaltyEnd));
-    else if (event.type !== 'penalty_end') events.push(event);
-    if (penaltyEnd) penaltyEnds.delete(event.id);
-  }
-
   let derived: GameState = {
     game: applyChanges(state.game, deriveScore(state)),
-    events,
+    events: updateDerivedEvents(state, box, penaltyEnds),
     penalties: state.penalties.map((penalty) => applyChanges(penalty, deriveProgress(penalty, box, isFinal))),
   };
+  const storedEndIds = new Set(listEvents(state, 'penalty_end').map(({ id }) => id));
   for (const [id, penaltyEnd] of penaltyEnds) {
-    derived = appendEvent(derived, nowMs, { id, type: 'penalty_end', ...penaltyEnd });
+    if (!storedEndIds.has(id))
+      derived = appendEvent(derived, nowMs, { id, type: 'penalty_end', ...penaltyEnd });
   }
   cachePenaltyBox(derived, box);
   return derived;
+}
+
+/** Updates goal strengths and stored `penalty_end` events. Returns `state.events` itself if none changes. */
+function updateDerivedEvents(
+  state: GameState,
+  box: PenaltyBox,
+  penaltyEnds: ReadonlyMap<string, PenaltyEnd>,
+): readonly GameEvent[] {
+  /** null for a `penalty_end` whose penalty no longer ends. */
+  const deriveEvent = (event: GameEvent): GameEvent | null => {
+    if (event.type === 'penalty_end') {
+      const penaltyEnd = penaltyEnds.get(event.id);
+      return penaltyEnd ? applyChanges(event, penaltyEnd) : null;
+    }
+    const goal = event.type === 'goal' && box.goals.get(event.id);
+    return goal ? applyChanges(event, { strength: goal.strength }) : event;
+  };
+
+  const candidates = [...listEvents(state, 'goal'), ...listEvents(state, 'penalty_end')];
+  if (candidates.every((event) => deriveEvent(event) === event)) return state.events;
+  return state.events.map(deriveEvent).filter((event) => event !== null);
 }
 
 function deriveScore(state: GameState): Pick<Game, 'homeScore' | 'awayScore' | 'result'> {

@@ -1,10 +1,11 @@
-import { memoize } from './memoize';
-import type { Game, GameEvent, GameEventType, GameState, Penalty, PeriodTime, PerTeam, Team } from './types';
+import { comparePeriodTimes } from './clock';
+import { appendIndexedEvent, getEventIndex } from './eventIndex';
+import type { Game, GameEvent, GameEventType, GameState, Penalty, PerTeam, Team } from './types';
 
 /** A goal, shot or penalty: the events that a scorekeeper enters and can correct. */
 export type PlayEvent = GameEvent & { type: 'goal' | 'shot' | 'penalty'; team: Team };
 
-type EventFields = Pick<GameEvent, 'id' | 'type' | 'period' | 'clockMs'> & Partial<GameEvent>;
+type EventFields = Pick<GameEvent, 'id' | 'type' | 'period' | 'clockMs'> & Partial<Omit<GameEvent, 'undone'>>;
 
 export function isPlayEvent(event: GameEvent): event is PlayEvent {
   return event.type === 'goal' || event.type === 'shot' || event.type === 'penalty';
@@ -34,7 +35,7 @@ export function appendEvent(state: GameState, nowMs: number, fields: EventFields
     scored: false,
     ...fields,
   };
-  return { ...state, events: [...state.events, event] };
+  return { ...state, events: appendIndexedEvent(state.events, event) };
 }
 
 /** Returns `entity` itself when it already has every value in `changes`, so that no row is written. */
@@ -72,22 +73,9 @@ export function getPenalty(state: GameState, eventId: string): Penalty {
   return penalty;
 }
 
-const groupEventsByType = memoize((events: readonly GameEvent[]) => {
-  const groups: Partial<Record<GameEventType, GameEvent[]>> = {};
-  for (const event of events) {
-    if (!event.undone) (groups[event.type] ??= []).push(event);
-  }
-  return groups;
-});
-
 /** The events of `type` that are not undone, in `seq` order. */
 export function listEvents(state: GameState, type: GameEventType): readonly GameEvent[] {
-  return groupEventsByType(state.events)[type] ?? [];
-}
-
-/** Negative when `first` is earlier in the game than `second`. */
-export function comparePeriodTimes(first: PeriodTime, second: PeriodTime): number {
-  return first.period - second.period || second.clockMs - first.clockMs;
+  return getEventIndex(state.events).eventsByType[type] ?? [];
 }
 
 /** The event that a long press on Goal or Shot undoes: the latest in game time. */

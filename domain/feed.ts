@@ -1,5 +1,6 @@
 import { memoize } from './memoize';
-import { comparePeriodTimes, isPlayEvent } from './events';
+import { comparePeriodTimes } from './clock';
+import { isPlayEvent } from './events';
 import { clampPeriodTime, getLatestTime } from './gameTime';
 import type { GameEvent, GameState, PeriodTime, PerTeam, Team } from './types';
 

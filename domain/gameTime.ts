@@ -1,5 +1,5 @@
-import { getPeriodLengthMs, roundUpToSecond } from './clock';
-import { comparePeriodTimes, isPlayEvent, listEvents } from './events';
+import { comparePeriodTimes, getPeriodLengthMs, roundUpToSecond } from './clock';
+import { isPlayEvent, listEvents } from './events';
 import type { GameEvent, GameState, PeriodTime } from './types';
 
 /** One period's interval of game time, the playing time since the opening faceoff. */

@@ -1,14 +1,16 @@
-import { comparePeriodTimes } from '../events';
+import { comparePeriodTimes } from '../clock';
+import { getEventIndex } from '../eventIndex';
 import { getLatestGameTimeMs, getLatestTime } from '../gameTime';
-import type { GameEvent, GameState, Penalty } from '../types';
+import type { GameState, Penalty, PeriodTime } from '../types';
 
 /** Stores the clock's time in every event and release that is later than the clock. */
 export function moveEventsToClock(state: GameState): GameState {
   const latestTime = getLatestTime(state);
   const latestGameTimeMs = getLatestGameTimeMs(state);
-  const isEventLate = (event: GameEvent): boolean => comparePeriodTimes(event, latestTime) > 0;
+  const isEventLate = (time: PeriodTime): boolean => comparePeriodTimes(time, latestTime) > 0;
   const isReleaseLate = (penalty: Penalty): boolean => (penalty.releasedAtGameTimeMs ?? 0) > latestGameTimeMs;
-  if (!state.events.some(isEventLate) && !state.penalties.some(isReleaseLate)) return state;
+  if (!isEventLate(getEventIndex(state.events).latestTime) && !state.penalties.some(isReleaseLate))
+    return state;
 
   return {
     game: state.game,

@@ -1,5 +1,6 @@
 import { memoize } from '../memoize';
-import { comparePeriodTimes, listEvents } from '../events';
+import { comparePeriodTimes } from '../clock';
+import { listEvents } from '../events';
 import { clampPeriodTime, convertToGameTimeMs, getLatestTime, getPeriodSpans } from '../gameTime';
 import type { GameEvent, GameState, PeriodTime, Team } from '../types';
 import { computePenaltyBox } from './computePenaltyBox';

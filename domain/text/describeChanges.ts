@@ -1,4 +1,5 @@
-import { comparePeriodTimes, findPlayEvent, getPenalty, isPlayEvent } from '../events';
+import { comparePeriodTimes } from '../clock';
+import { findPlayEvent, getPenalty, isPlayEvent } from '../events';
 import { getPenaltyBox, listGoalsAndPenalties } from '../penalty-box/getPenaltyBox';
 import type { BoxEntry } from '../penalty-box/types';
 import { getTeamStatistics } from '../statistics';

@@ -16,7 +16,7 @@ export function useNewEvents(onEvent: (event: GameEvent, state: GameState) => vo
   useEffect(
     () =>
       controller.snapshots.subscribe(({ state }, { state: previous }) => {
-        if (state === previous) return;
+        if (state.events === previous.events) return;
         const knownIds = new Set(listChangedEvents(previous, state).map(({ id }) => id));
         for (const event of listChangedEvents(state, previous)) {
           if (!knownIds.has(event.id)) handleEvent(event, state);

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import type { GameAction } from '@/domain/commands/types';
-import { comparePeriodTimes } from '@/domain/events';
+import { comparePeriodTimes } from '@/domain/clock';
 import { getPenaltyBox } from '@/domain/penalty-box/getPenaltyBox';
 import { getTeamStatistics } from '@/domain/statistics';
 import { createTestGame, type TestGame } from '@/test/createTestGame';
