@@ -1,4 +1,4 @@
-import { memo, useId, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 
@@ -36,7 +36,7 @@ function renderDefinition(name: GradientName, id: string): ReactElement {
 }
 
 /** Fills its parent. A rounded parent needs `overflow: 'hidden'`. */
-export const Gradient = memo(function Gradient({ name }: { name: GradientName }): ReactElement {
+export function Gradient({ name }: { name: GradientName }): ReactElement {
   const id = useId();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
@@ -46,7 +46,7 @@ export const Gradient = memo(function Gradient({ name }: { name: GradientName })
       </Svg>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'none' },

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { HockeyGlyph, isHockeyGlyph, type HockeyGlyphName } from '@/components/HockeyGlyph';
 import { colors, type ColorName } from '@/styles/colors';
@@ -13,10 +13,10 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
   return isHockeyGlyph(name) ? (
     <HockeyGlyph name={name} size={size} color={colors[color]} />
   ) : (
     <Ionicons aria-hidden name={name} size={size} color={colors[color]} />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -34,11 +34,7 @@ interface NumberPadProps {
   layout?: keyof typeof DIGIT_ROWS;
 }
 
-export const NumberPad = memo(function NumberPad({
-  onKey,
-  hasDecimalPoint = false,
-  layout = 'wide',
-}: NumberPadProps): ReactElement {
+export function NumberPad({ onKey, hasDecimalPoint = false, layout = 'wide' }: NumberPadProps): ReactElement {
   const isCompact = layout === 'compact';
 
   function renderKey(key: string): ReactElement {
@@ -75,7 +71,7 @@ export const NumberPad = memo(function NumberPad({
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: KEY_GAP },

@@ -16,6 +16,9 @@ import { usePressPreparation, type PressPreparation } from '@/hooks/usePressPrep
 import type { HapticCue } from '@/services/types';
 import { opacities } from '@/styles/layout';
 
+/** `unstable_pressDelay` for a row of a list: a touch that starts a scroll then highlights and prepares nothing. */
+export const ROW_PRESS_DELAY_MS = 50;
+
 type LongPressProps =
   | { onLongPress?: undefined; longPressLabel?: string }
   | {
@@ -25,7 +28,10 @@ type LongPressProps =
       longPressLabel: string;
     };
 
-type TouchableProps = Omit<PressableProps, 'children' | 'style' | 'onPress' | 'onLongPress'> &
+type TouchableProps = Omit<
+  PressableProps,
+  'children' | 'style' | 'onPress' | 'onPressIn' | 'onPressOut' | 'onLongPress'
+> &
   LongPressProps & {
     children: ReactNode;
     onPress?: () => void;

@@ -1,5 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
+/** Long enough for a button to prepare the sheet or screen that it opens. */
+const PRESS_DURATION_MS = 80;
 const KEY_NAMES: Record<string, string> = { '.': 'Decimal point' };
 
 export function getButton(page: Page, name: string | RegExp): Locator {
@@ -7,7 +9,7 @@ export function getButton(page: Page, name: string | RegExp): Locator {
 }
 
 export async function clickButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await getButton(page, name).click();
+  for (const name of names) await getButton(page, name).click({ delay: PRESS_DURATION_MS });
 }
 
 /** Presses each character of `keys` on the open sheet's number pad. */

@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { useGameSelector } from '@/contexts/GameContext';
 import { getRemainingMs } from '@/domain/clock';
 import { formatClockTime, formatPhase, formatSpokenTime } from '@/domain/text/format';
@@ -28,8 +26,8 @@ export function useClockControl(): ClockControl {
     ({ state: { game }, nowMs }) =>
       `${formatPhase(game)}, ${formatSpokenTime(getRemainingMs(game, nowMs), game.clockRunning)}`,
   );
-  const pressClock = useCallback(() => {
+  const pressClock = (): void => {
     submitAction({ type: isRunning ? 'stop_clock' : 'start_clock' });
-  }, [isRunning, submitAction]);
+  };
   return { isRunning, label: isRunning ? 'Stop clock' : 'Start clock', valueText, pressClock };
 }

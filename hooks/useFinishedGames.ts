@@ -1,5 +1,4 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { GamePageRequest } from '@/database/GameStore';
@@ -28,9 +27,6 @@ export function useFinishedGames(pageSize: number): FinishedGames {
   });
 
   const pages = query.data?.pages;
-  const games = useMemo(
-    () => (pages ?? []).flat().filter((game) => !deletedGameIds.includes(game.id)),
-    [pages, deletedGameIds],
-  );
+  const games = (pages ?? []).flat().filter((game) => !deletedGameIds.includes(game.id));
   return { games, query };
 }

@@ -1,15 +1,10 @@
-import { useCallback } from 'react';
-
 import { useServices } from '@/contexts/ServicesContext';
 import type { HapticCue } from '@/services/types';
 
-/** The returned function is stable, and does nothing while haptics are off in Settings. */
+/** The returned function does nothing while haptics are off in Settings. */
 export function usePlayHaptic(): (cue: HapticCue) => void {
   const { haptics, settings } = useServices();
-  return useCallback(
-    (cue) => {
-      if (settings.snapshots.getState().haptics) haptics.playCue(cue);
-    },
-    [haptics, settings],
-  );
+  return (cue) => {
+    if (settings.snapshots.getState().haptics) haptics.playCue(cue);
+  };
 }

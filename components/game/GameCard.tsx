@@ -4,7 +4,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
-import { Touchable } from '@/components/Touchable';
+import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/Touchable';
 import { getLeadingTeam, getOpponent, getScore, getTeamName, TEAMS } from '@/domain/teams';
 import { formatResult } from '@/domain/text/format';
 import { formatShortDateTime } from '@/domain/text/formatDates';
@@ -27,6 +27,7 @@ export function GameCard({ game, ...touchableProps }: GameCardProps): ReactEleme
 
   return (
     <Touchable
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       {...touchableProps}
       aria-label={`${game.homeName} ${score.home}, ${game.awayName} ${score.away}, ${result}, ${dateTime}`}
     >

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -12,7 +12,7 @@ import { radii, sizes, spacing } from '@/styles/layout';
 import { ClockText } from './ClockText';
 
 /** Starts and stops the clock from a sheet or dialog, which covers the main clock. */
-export const SmallClockButton = memo(function SmallClockButton(): ReactElement | null {
+export function SmallClockButton(): ReactElement | null {
   const isVisible = useGameSelector(({ state }) => hasClock(state.game));
   const { isRunning, label, valueText, pressClock } = useClockControl();
   if (!isVisible) return null;
@@ -29,7 +29,7 @@ export const SmallClockButton = memo(function SmallClockButton(): ReactElement |
       <ClockText variant="numberSmall" color={color} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import { memo, use, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { use, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { OverlayVisibilityContext } from './OverlayContext';
@@ -21,18 +21,26 @@ export function OverlayOutlet<Value>(props: OverlayOutletProps<Value>): ReactEle
   return [...new Set([lastOpen, open, prepared])]
     .filter((instance) => instance !== null)
     .map((instance) => (
-      <OverlayVisibilityContext key={instance.key} value={isOutletVisible && instance === open}>
-        <MemoizedInstance {...props} instance={instance} />
-      </OverlayVisibilityContext>
+      <OutletItem
+        key={instance.key}
+        {...props}
+        instance={instance}
+        isVisible={isOutletVisible && instance === open}
+      />
     ));
 }
 
-function Instance<Value>({
+interface OutletItemProps<Value> extends OverlayOutletProps<Value> {
+  instance: OverlayInstance<Value>;
+  isVisible: boolean;
+}
+
+function OutletItem<Value>({
   controller,
   renderOverlay,
   instance,
-}: OverlayOutletProps<Value> & { instance: OverlayInstance<Value> }): ReactNode {
-  return renderOverlay(instance.value, () => controller.removeInstance(instance));
+  isVisible,
+}: OutletItemProps<Value>): ReactElement {
+  const overlay = renderOverlay(instance.value, () => controller.removeInstance(instance));
+  return <OverlayVisibilityContext value={isVisible}>{overlay}</OverlayVisibilityContext>;
 }
-
-const MemoizedInstance = memo(Instance) as typeof Instance;

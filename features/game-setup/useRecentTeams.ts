@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { listRecentTeams, type RecentTeam } from '@/domain/setup/recentTeams';
@@ -17,8 +17,5 @@ export function useRecentTeams(): RecentTeam[] {
     queryFn: () => store.listFinishedGames({ limit: RECENT_GAME_COUNT }),
   });
 
-  return useMemo(
-    () => listRecentTeams([...(unfinishedGame ? [unfinishedGame] : []), ...(finishedGames ?? [])]),
-    [unfinishedGame, finishedGames],
-  );
+  return listRecentTeams([...(unfinishedGame ? [unfinishedGame] : []), ...(finishedGames ?? [])]);
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -28,7 +28,7 @@ interface SwipeableGameCardProps {
   createLink: ScreenLinkFactory;
 }
 
-export const SwipeableGameCard = memo(function SwipeableGameCard({
+export function SwipeableGameCard({
   game,
   isRevealed,
   onRevealedGameChange,
@@ -88,7 +88,7 @@ export const SwipeableGameCard = memo(function SwipeableGameCard({
       </GestureDetector>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { marginBottom: spacing.md },

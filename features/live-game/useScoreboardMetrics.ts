@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -62,5 +61,5 @@ export function useScoreboardMetrics(): ScoreboardMetrics {
   const edgePadding = Math.min(padding.paddingLeft, padding.paddingRight) > 0 ? 0 : spacing.screenEdge;
   const width = windowSize.width - padding.paddingLeft - padding.paddingRight - 2 * edgePadding;
   const height = windowSize.height - padding.paddingTop - padding.paddingBottom;
-  return useMemo(() => computeMetrics(width, height, edgePadding), [width, height, edgePadding]);
+  return computeMetrics(width, height, edgePadding);
 }

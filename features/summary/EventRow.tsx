@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import type { OverlayController } from '@/components/overlay/OverlayController';
-import { Touchable } from '@/components/Touchable';
+import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/Touchable';
 import type { PlayEvent } from '@/domain/events';
 import { formatPeriodTime } from '@/domain/text/format';
 import { colors, teamColors } from '@/styles/colors';
@@ -37,6 +37,7 @@ export function EventRow(props: EventRowProps): ReactElement {
   const time = formatPeriodTime(event);
   return (
     <Touchable
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       aria-label={[title, detail, time, spokenDetail].filter(Boolean).join(', ')}
       accessibilityHint={`Edits this ${event.type}`}
       {...eventEditor.createPressProps(event.id)}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
@@ -21,10 +21,7 @@ function describeGoalDetails(goal: PlayEvent): string {
   return [assists, ...listGoalFlags(goal)].join(' · ');
 }
 
-export const GoalTimeline = memo(function GoalTimeline({
-  state,
-  eventEditor,
-}: EventSectionProps): ReactElement {
+export function GoalTimeline({ state, eventEditor }: EventSectionProps): ReactElement {
   const timeline = getGoalTimeline(state);
 
   function renderGoal({ goal, score }: TimelineGoal, index: number): ReactElement {
@@ -54,7 +51,7 @@ export const GoalTimeline = memo(function GoalTimeline({
       <PagedList items={timeline} pluralLabel="goals" renderItem={renderGoal} />
     </SummarySection>
   );
-});
+}
 
 const styles = StyleSheet.create({
   rail: { flex: 1, width: 2, minHeight: 8, backgroundColor: colors.borderStrong },

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -67,7 +67,7 @@ function EntryGroup({ title, events, state, eventEditor }: EntryGroupProps): Rea
 }
 
 /** The entries that the summary does not list, so that they too can be edited and restored. */
-export const OtherEntries = memo(function OtherEntries(props: EventSectionProps): ReactElement | null {
+export function OtherEntries(props: EventSectionProps): ReactElement | null {
   const playEvents = props.state.events.filter(isPlayEvent);
   const shots = playEvents.filter((event) => event.type === 'shot' && !event.undone);
   const undoneEvents = playEvents.filter((event) => event.undone);
@@ -80,7 +80,7 @@ export const OtherEntries = memo(function OtherEntries(props: EventSectionProps)
       {undoneEvents.length > 0 && <EntryGroup {...props} title="Undone entries" events={undoneEvents} />}
     </SummarySection>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

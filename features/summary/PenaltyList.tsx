@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/Badge';
 import { getPenalty, isPlayEvent, type PlayEvent } from '@/domain/events';
@@ -21,10 +21,7 @@ function describeInfraction({ infraction, penaltyType }: Penalty): string {
   return isMinor || typeLabel === label ? label : `${label} · ${typeLabel}`;
 }
 
-export const PenaltyList = memo(function PenaltyList({
-  state,
-  eventEditor,
-}: EventSectionProps): ReactElement {
+export function PenaltyList({ state, eventEditor }: EventSectionProps): ReactElement {
   const events = listGoalsAndPenalties(state)
     .map(({ event }) => event)
     .filter(isPlayEvent)
@@ -51,4 +48,4 @@ export const PenaltyList = memo(function PenaltyList({
       <PagedList items={events} pluralLabel="penalties" renderItem={renderPenalty} />
     </SummarySection>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -55,7 +55,7 @@ function renderCounts(game: Game, { name, goals, shots }: PeriodColumn, team: Te
 }
 
 /** Goals and shots by period. When the periods do not fit side by side, they become the rows. */
-export const PeriodTable = memo(function PeriodTable({ state }: SectionProps): ReactElement {
+export function PeriodTable({ state }: SectionProps): ReactElement {
   const { game } = state;
   const { width, fontScale } = useWindowDimensions();
   const columns = listPeriodColumns(state);
@@ -103,7 +103,7 @@ export const PeriodTable = memo(function PeriodTable({ state }: SectionProps): R
       ))}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { padding: 0 },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -11,7 +11,7 @@ import { formatFullDateTime } from '@/domain/text/formatDates';
 import type { Game } from '@/domain/types';
 import { spacing } from '@/styles/layout';
 
-export const ResultCard = memo(function ResultCard({ game }: { game: Game }): ReactElement {
+export function ResultCard({ game }: { game: Game }): ReactElement {
   return (
     <Card tint="matchup" style={styles.card}>
       <AppText variant="caption" color="textSecondary" align="center">
@@ -24,7 +24,7 @@ export const ResultCard = memo(function ResultCard({ game }: { game: Game }): Re
       />
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -10,7 +10,7 @@ import { spacing } from '@/styles/layout';
 import { SummarySection } from './SummarySection';
 import type { SectionProps } from './types';
 
-export const ShootoutAttempts = memo(function ShootoutAttempts({ state }: SectionProps): ReactElement | null {
+export function ShootoutAttempts({ state }: SectionProps): ReactElement | null {
   const { attempts, goals, lastAttempt } = getShootout(state);
   if (!lastAttempt) return null;
 
@@ -29,7 +29,7 @@ export const ShootoutAttempts = memo(function ShootoutAttempts({ state }: Sectio
       ))}
     </SummarySection>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

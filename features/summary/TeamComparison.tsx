@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -50,7 +50,7 @@ function ComparisonBar({ values }: { values: PerTeam<number> }): ReactElement {
   );
 }
 
-export const TeamComparison = memo(function TeamComparison({ state }: SectionProps): ReactElement {
+export function TeamComparison({ state }: SectionProps): ReactElement {
   const statistics = getTeamStatistics(state);
   const { homeName, awayName } = state.game;
 
@@ -82,7 +82,7 @@ export const TeamComparison = memo(function TeamComparison({ state }: SectionPro
       })}
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingTop: spacing.sm },

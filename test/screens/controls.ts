@@ -5,9 +5,27 @@ export function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
 }
 
+/** Puts a finger on the button and leaves it there. */
+export async function startPress(name: string | RegExp) {
+  const button = getButton(name);
+  fireEvent(button, 'pressIn');
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return {
+    async releasePress() {
+      fireEvent(button, 'pressOut');
+      fireEvent.press(button);
+      await waitForIdle();
+    },
+    async cancelPress() {
+      fireEvent(button, 'pressOut');
+      await waitForIdle();
+    },
+  };
+}
+
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(getButton(name));
-  await waitForIdle();
+  const { releasePress } = await startPress(name);
+  await releasePress();
 }
 
 export async function pressButtons(...names: (string | RegExp)[]) {

@@ -1,4 +1,4 @@
-import { useCallback, useReducer, useRef, useState, type ReactElement } from 'react';
+import { useReducer, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -36,9 +36,9 @@ export function PenaltyPickerSheet({ team, onClose }: PenaltyPickerSheetProps): 
   const playerNumber = player.numbers[0] ?? null;
   useAnnouncement(formatPlayerNumber(playerNumber));
 
-  const toggleType = useCallback((penaltyType: PenaltyType) => {
+  function toggleType(penaltyType: PenaltyType): void {
     setSelectedType((current) => (current === penaltyType ? null : penaltyType));
-  }, []);
+  }
 
   const addPenalty = useStableCallback((infraction: Infraction) => {
     // The second tap of a double tap can arrive before the sheet unmounts.

@@ -1,4 +1,4 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,7 +13,7 @@ import { useNewEvents } from '../useNewEvents';
 const DISPLAY_DURATION_MS = 1500;
 
 /** Briefly shows how far the clock really moved. Adjustments in quick succession add up. */
-export const AdjustmentBadge = memo(function AdjustmentBadge(): ReactElement | null {
+export function AdjustmentBadge(): ReactElement | null {
   const [adjustments, setAdjustments] = useState<readonly GameEvent[]>([]);
 
   useNewEvents((event) => {
@@ -34,7 +34,7 @@ export const AdjustmentBadge = memo(function AdjustmentBadge(): ReactElement | n
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,11 +9,7 @@ import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 
 /** The period's label, with one bar for each regulation period and one for all overtime. */
-export const PeriodIndicator = memo(function PeriodIndicator({
-  isInline = false,
-}: {
-  isInline?: boolean;
-}): ReactElement {
+export function PeriodIndicator({ isInline = false }: { isInline?: boolean }): ReactElement {
   const status = useGameSelector(({ state }) => state.game.status);
   const currentPeriod = useGameSelector(({ state }) => state.game.currentPeriod);
   const currentIndex = Math.min(currentPeriod - 1, REGULATION_PERIOD_COUNT);
@@ -35,7 +31,7 @@ export const PeriodIndicator = memo(function PeriodIndicator({
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: 2 },

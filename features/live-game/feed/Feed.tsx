@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -17,7 +17,7 @@ export function Feed(): ReactElement {
   return <Card style={styles.card}>{state && <FeedList state={state} />}</Card>;
 }
 
-const FeedList = memo(function FeedList({ state }: { state: GameState }): ReactElement {
+function FeedList({ state }: { state: GameState }): ReactElement {
   return (
     <FlatList
       aria-label="Game feed"
@@ -32,7 +32,7 @@ const FeedList = memo(function FeedList({ state }: { state: GameState }): ReactE
       ListEmptyComponent={EmptyFeed}
     />
   );
-});
+}
 
 function EmptyFeed(): ReactElement {
   return (

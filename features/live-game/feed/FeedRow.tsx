@@ -1,11 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { StrengthBadge } from '@/components/game/StrengthBadge';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
+import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/Touchable';
 import { colors, teamColors } from '@/styles/colors';
 import { radii, sizes, spacing } from '@/styles/layout';
 
@@ -16,7 +16,7 @@ export const FEED_ROW_HEIGHT = sizes.touchTarget;
 /** The largest scale at which two lines fit in a row. */
 const MAX_FONT_SCALE = 1.15;
 
-export const FeedRow = memo(function FeedRow(content: FeedRowContent): ReactElement {
+export function FeedRow(content: FeedRowContent): ReactElement {
   const { icon, title, detail, timeLabel, team, strength, isUndone, editableEventId } = content;
   const overlays = useLiveOverlays();
   const label = [title, detail, timeLabel, isUndone && 'undone'].filter(Boolean).join(', ');
@@ -49,6 +49,7 @@ export const FeedRow = memo(function FeedRow(content: FeedRowContent): ReactElem
 
   return editableEventId ? (
     <Touchable
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       aria-label={label}
       {...overlays.createPressProps({ kind: 'event_editor', eventId: editableEventId })}
       style={styles.row}
@@ -60,7 +61,7 @@ export const FeedRow = memo(function FeedRow(content: FeedRowContent): ReactElem
       {cells}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {

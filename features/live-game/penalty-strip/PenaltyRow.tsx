@@ -1,10 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { AppText } from '@/components/AppText';
 import { createUndoConfirmation } from '@/components/game/createUndoConfirmation';
-import { Touchable } from '@/components/Touchable';
+import { ROW_PRESS_DELAY_MS, Touchable } from '@/components/Touchable';
 import { useGameController, useGameSelector } from '@/contexts/GameContext';
 import { roundUpToSecond } from '@/domain/clock';
 import { findPlayEvent } from '@/domain/events';
@@ -22,7 +22,7 @@ interface PenaltyRowProps {
   entryKey: string;
 }
 
-export const PenaltyRow = memo(function PenaltyRow({ team, entryKey }: PenaltyRowProps): ReactElement | null {
+export function PenaltyRow({ team, entryKey }: PenaltyRowProps): ReactElement | null {
   const controller = useGameController();
   const overlays = useLiveOverlays();
   const entry = useGameSelector(useShallow(({ state }) => describeEntry(state, team, entryKey)));
@@ -44,6 +44,7 @@ export const PenaltyRow = memo(function PenaltyRow({ team, entryKey }: PenaltyRo
 
   return (
     <Touchable
+      unstable_pressDelay={ROW_PRESS_DELAY_MS}
       aria-label={entry.accessibilityLabel}
       aria-valuetext={valueText}
       {...overlays.createPressProps({ kind: 'event_editor', eventId })}
@@ -84,7 +85,7 @@ export const PenaltyRow = memo(function PenaltyRow({ team, entryKey }: PenaltyRo
       />
     </Touchable>
   );
-});
+}
 
 interface PenaltyCountdownProps extends PenaltyRowProps {
   durationMs: number;

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -33,11 +33,7 @@ function splitIntoRows(cells: readonly ReactElement[], columnCount: number): Rea
 }
 
 /** The common infractions, or the others after "More". Both pages have the same height. */
-export const InfractionGrid = memo(function InfractionGrid({
-  format,
-  selectedType,
-  onSelect,
-}: InfractionGridProps): ReactElement {
+export function InfractionGrid({ format, selectedType, onSelect }: InfractionGridProps): ReactElement {
   const [isMoreShown, setIsMoreShown] = useState(false);
   const { width, height, fontScale } = useWindowDimensions();
   const columnCount = width >= sizes.maxContentWidth ? 3 : 2;
@@ -103,7 +99,7 @@ export const InfractionGrid = memo(function InfractionGrid({
       ))}
     </SheetScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 1 },

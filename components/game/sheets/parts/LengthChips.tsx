@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -19,7 +19,7 @@ interface LengthChipsProps {
   onSelect: (penaltyType: PenaltyType) => void;
 }
 
-export const LengthChips = memo(function LengthChips({
+export function LengthChips({
   format,
   team,
   selectedType,
@@ -41,7 +41,7 @@ export const LengthChips = memo(function LengthChips({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: KEY_GAP },
