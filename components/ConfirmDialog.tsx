@@ -35,7 +35,7 @@ interface ConfirmDialogProps {
   accessory?: ReactNode;
 }
 
-/** A dialog that is open while mounted. */
+/** A dialog that is open while mounted, unless an `OverlayOutlet` above it hides it. */
 export function ConfirmDialog({
   title,
   message,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
+import type { OpeningPressProps } from '@/hooks/usePressPreparation';
 import { colors } from '@/styles/colors';
 import { radii, spacing } from '@/styles/layout';
 
@@ -11,7 +12,7 @@ interface EmptyStateProps {
   title: string;
   message: string;
   icon?: IconName;
-  action: { label: string; icon?: IconName; onPress: () => void };
+  action: OpeningPressProps & { label: string; icon?: IconName };
 }
 
 export function EmptyState({ title, message, icon = 'puck', action }: EmptyStateProps): ReactElement {

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
@@ -16,7 +16,7 @@ const MAX_TITLE_LENGTHS = { withCloseButton: 16, withoutCloseButton: 22 };
 const NO_BREAK_SPACE = '\u00a0';
 
 export interface SheetProps {
-  /** The parent must unmount the sheet in response, unless `isCloseGuarded` is true. */
+  /** The parent must close the sheet in response, unless `isCloseGuarded` is true. */
   onClose: () => void;
   /** When true, a drag calls `onClose` and leaves the sheet open. */
   isCloseGuarded?: boolean;
@@ -38,7 +38,7 @@ export interface SheetProps {
 /** A scroll view that hands a downward drag at its top to the enclosing sheet. */
 export const SheetScrollView = ScrollView;
 
-/** A bottom sheet that is open while mounted. */
+/** A bottom sheet that is open while mounted, unless an `OverlayOutlet` above it hides it. */
 export function Sheet({
   onClose,
   isCloseGuarded = false,
@@ -56,10 +56,7 @@ export function Sheet({
   const maxTitleLength = MAX_TITLE_LENGTHS[hasCloseButton ? 'withCloseButton' : 'withoutCloseButton'];
   const titleStyle = fullTitle.length > maxTitleLength && styles.longTitle;
   const closeSheet = useStableCallback(onClose);
-  const sheetOptions = useMemo(
-    () => ({ onClose: closeSheet, isCloseGuarded, hasTextInput }),
-    [closeSheet, isCloseGuarded, hasTextInput],
-  );
+  const sheetOptions = { onClose: closeSheet, isCloseGuarded, hasTextInput };
   return (
     <Overlay onDismiss={closeSheet} sheetOptions={sheetOptions}>
       <SheetFrame accessibilityLabel={fullTitle} onClose={closeSheet}>

@@ -16,7 +16,7 @@ import { usePressPreparation, type PressPreparation } from '@/hooks/usePressPrep
 import type { HapticCue } from '@/services/types';
 import { opacities } from '@/styles/layout';
 
-/** `unstable_pressDelay` for a row of a list: a touch that starts a scroll then highlights and prepares nothing. */
+/** `unstable_pressDelay` for a row of a list. A scroll that starts within it cancels the press unseen. */
 export const ROW_PRESS_DELAY_MS = 50;
 
 type LongPressProps =

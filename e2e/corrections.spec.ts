@@ -143,3 +143,17 @@ test('the number pad stays in position while a clock time is typed', async ({ pa
 
   expect(await page.getByRole('dialog').boundingBox()).toEqual(expectedBox);
 });
+
+test('a press that slides off Penalty opens nothing and blocks no later tap', async ({ page }) => {
+  await page.goto('/game/sample?seed=new');
+  await getButton(page, 'Penalty for Wolves').hover();
+  await page.mouse.down();
+  await expect(page.getByText('Tripping')).toBeAttached();
+
+  await page.mouse.move(195, 20);
+  await page.mouse.up();
+  await clickButtons(page, 'Shot for Hawks');
+
+  await expect(page.getByLabel('Hawks shots: 1')).toBeVisible();
+  await expect(page.getByText('Tripping')).not.toBeAttached();
+});

@@ -31,6 +31,7 @@ export function Overlay({ onDismiss, sheetOptions, children }: OverlayProps): nu
   // New children pass through a store, so that a key press does not re-render the provider.
   const [contentStore] = useState<ContentStore>(() => createStore(() => ({ children })));
 
+  // An effect below depends on this element's identity.
   const content = useMemo(
     () => (
       <GameContext value={controller}>

@@ -20,6 +20,9 @@ export function OverlayHost({
   return (
     <View
       collapsable={false}
+      // A touch that was queued before the overlay closed must not reach its controls.
+      onStartShouldSetResponderCapture={() => !isVisible}
+      // The stylesheet in dev/public/index.html selects this id.
       testID={isVisible ? undefined : 'hidden-overlay'}
       aria-hidden={!isOnTop}
       style={[StyleSheet.absoluteFill, style, !isVisible && styles.hidden]}

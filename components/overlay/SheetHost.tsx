@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
@@ -27,6 +27,12 @@ interface SheetHostProps extends OverlayHostProps {
 export function SheetHost({ options, isVisible, isOnTop, children }: SheetHostProps): ReactElement {
   const sheetRef = useRef<ActionSheetRef>(null);
   useLayoutEffect(() => sheetRef.current?.show(), []);
+
+  // ActionSheet measures its scroll areas 100 ms after this event. Its measurement of a hidden sheet
+  // includes the starting offset of the opening animation.
+  useEffect(() => {
+    if (isVisible) sheetRef.current?.ev.publish('onoffsetchange');
+  }, [isVisible]);
 
   // ActionSheet's drag gesture keeps the callbacks of the first render, so both must be stable.
   const handleClose = useStableCallback(() => {

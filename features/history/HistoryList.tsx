@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { SectionLabel } from '@/components/SectionLabel';
 import { formatMonth } from '@/domain/text/formatDates';
 import type { Game } from '@/domain/types';
-import { useScreenLinks } from '@/hooks/useScreenLinks';
+import type { ScreenLinkFactory } from '@/hooks/useScreenLinks';
 import { spacing } from '@/styles/layout';
 
 import { SwipeableGameCard } from './SwipeableGameCard';
@@ -16,6 +16,7 @@ interface HistoryListProps {
   games: readonly Game[];
   footer: ReactElement | null;
   onEndReached: () => void;
+  createLink: ScreenLinkFactory;
 }
 
 function insertMonthHeadings(games: readonly Game[]): HistoryItem[] {
@@ -30,9 +31,8 @@ function insertMonthHeadings(games: readonly Game[]): HistoryItem[] {
   return items;
 }
 
-export function HistoryList({ games, footer, onEndReached }: HistoryListProps): ReactElement {
+export function HistoryList({ games, footer, onEndReached, createLink }: HistoryListProps): ReactElement {
   const items = insertMonthHeadings(games);
-  const createLink = useScreenLinks();
   const [revealedGameId, setRevealedGameId] = useState<string | null>(null);
 
   function renderItem({ item }: { item: HistoryItem }): ReactElement {

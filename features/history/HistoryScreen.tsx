@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +8,7 @@ import { navigateBack } from '@/components/navigation';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useFinishedGames } from '@/hooks/useFinishedGames';
+import { useScreenLinks } from '@/hooks/useScreenLinks';
 
 import { HistoryList } from './HistoryList';
 
@@ -16,6 +16,7 @@ const PAGE_SIZE = 30;
 
 export function HistoryScreen(): ReactElement {
   const { games, query } = useFinishedGames(PAGE_SIZE);
+  const createLink = useScreenLinks();
   const header = <ScreenHeader title="History" onBack={navigateBack} />;
 
   async function loadNextPage(): Promise<void> {
@@ -36,7 +37,7 @@ export function HistoryScreen(): ReactElement {
       <EmptyState
         title="No games yet"
         message="Finished games are saved here."
-        action={{ label: 'New game', icon: 'add', onPress: () => router.navigate('/setup') }}
+        action={{ label: 'New game', icon: 'add', ...createLink('/setup') }}
       />
     );
   }
@@ -50,7 +51,12 @@ export function HistoryScreen(): ReactElement {
   }
   return (
     <Screen header={header} contentStyle={styles.listContent}>
-      <HistoryList games={games} footer={renderStatus()} onEndReached={() => void loadNextPage()} />
+      <HistoryList
+        games={games}
+        createLink={createLink}
+        footer={renderStatus()}
+        onEndReached={() => void loadNextPage()}
+      />
     </Screen>
   );
 }

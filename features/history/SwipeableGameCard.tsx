@@ -80,7 +80,7 @@ export function SwipeableGameCard({
           <GameCard
             game={game}
             onPress={handlePress}
-            onPrepare={summaryLink.onPrepare}
+            onPrepare={isRevealed ? undefined : summaryLink.onPrepare}
             accessibilityActions={DELETE_ACTIONS}
             onAccessibilityAction={handleDelete}
           />

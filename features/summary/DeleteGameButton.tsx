@@ -1,4 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
 
 import { IconButton } from '@/components/IconButton';
 import { navigateBack } from '@/components/navigation';
@@ -10,9 +11,12 @@ export function DeleteGameButton({ gameId }: { gameId: string }): ReactElement {
   const { deleteGame } = useServices().deleter;
   const isDeleted = useDeletedGameIds().includes(gameId);
 
-  useEffect(() => {
-    if (isDeleted) navigateBack();
-  }, [isDeleted]);
+  // A swipe in History can delete the game of a Summary that is only prefetched.
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) navigateBack();
+    }, [isDeleted]),
+  );
 
   return (
     <IconButton

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createFinishedGame } from '../createFinishedGame';
 import { createTestDevice } from '../fakes/createTestDevice';
-import { getButton, pressButton } from './controls';
+import { getButton, pressButton, startPress } from './controls';
 import { launchApp, renderApp, waitForIdle } from './renderApp';
 
 const WOLVES_GAME = createFinishedGame('Wolves', new Date(2027, 0, 3));
@@ -35,6 +35,16 @@ async function scrollToEnd() {
   fireEvent(screen.getByRole('heading', { name: 'March 2026' }), 'endReached');
   await waitForIdle();
 }
+
+test('deleting the row that is being pressed stays on History', async () => {
+  await renderHistory();
+  await startPress(/^Hawks 1, Bears 0/);
+  await waitForIdle();
+
+  await deleteGame('Bears');
+
+  expect(screen).toHavePathname('/history');
+});
 
 test('an empty History offers a new game', async () => {
   await renderApp('/history');

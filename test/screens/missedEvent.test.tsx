@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createTestGame, type TestGame } from '../createTestGame';
-import { getButton, pressButton, selectOption, typeKeys } from './controls';
+import { getButton, pressButton, pressRepeatedly, selectOption, typeKeys } from './controls';
 import { advanceTime, renderGame } from './renderApp';
 
 async function openMissedEvent() {
@@ -32,6 +32,15 @@ test.each([900, 0])('a shot is added at the horn when intermissionSec is %i', as
   await pressButton('Add shot');
 
   expect(getButton('Shot, HAW, 1st 0:00')).toBeOnTheScreen();
+});
+
+test('two taps on Add goal within one frame add one goal', async () => {
+  await renderGame(createTestGame().playUntil('15:00'));
+  await openMissedEvent();
+
+  await pressRepeatedly('Add goal', 2);
+
+  expect(screen.getByLabelText('Hawks score: 1')).toBeOnTheScreen();
 });
 
 test('a missed penalty has served the time since', async () => {

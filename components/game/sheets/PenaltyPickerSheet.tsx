@@ -41,7 +41,7 @@ export function PenaltyPickerSheet({ team, onClose }: PenaltyPickerSheetProps): 
   }
 
   const addPenalty = useStableCallback((infraction: Infraction) => {
-    // The second tap of a double tap can arrive before the sheet unmounts.
+    // The second tap of a double tap can arrive before the sheet is hidden.
     if (hasSubmitted.current) return;
     hasSubmitted.current = true;
     const penaltyType = resolvePenaltyType(infraction, selectedType);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ConfirmActionDialog } from '@/components/game/ConfirmActionDialog';
@@ -42,6 +42,7 @@ export function EventFormSheet({
   const submitAction = useSubmitAction();
   const playHaptic = usePlayHaptic();
   const [pendingAction, setPendingAction] = useState<GameAction | null>(null);
+  const hasSubmitted = useRef(false);
 
   const clockMs = parseClockInput(clock);
   const action = clockMs === null ? null : createAction({ period, clockMs });
@@ -56,10 +57,13 @@ export function EventFormSheet({
     const { rejection, outcomeChange } = previewOutcome(state, draftAction, nowMs);
     if (rejection) rejectDraft();
     else if (outcomeChange) setPendingAction(draftAction);
-    else if (!submitAction(draftAction).rejection) onClose();
+    else hasSubmitted.current = !submitAction(draftAction).rejection;
+    if (hasSubmitted.current) onClose();
   }
 
   function saveDraft(): void {
+    // The second tap of a double tap can arrive before the sheet is hidden.
+    if (hasSubmitted.current) return;
     if (clockMs === null) rejectDraft();
     else if (action) submitPreviewedAction(action);
     else onClose();
