@@ -28,6 +28,16 @@ export function SheetHost({ options, isVisible, isOnTop, children }: SheetHostPr
   const sheetRef = useRef<ActionSheetRef>(null);
   useLayoutEffect(() => sheetRef.current?.show(), []);
 
+  // ActionSheet removes its BackHandler listener in `hide` only, and that listener retains the whole sheet.
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    const isUnmounted = (): boolean => sheetRef.current === null;
+    return () => {
+      // Fast Refresh also runs this cleanup.
+      if (isUnmounted()) sheet?.hide();
+    };
+  }, []);
+
   // ActionSheet measures its scroll areas 100 ms after this event. Its measurement of a hidden sheet
   // includes the starting offset of the opening animation.
   useEffect(() => {
