@@ -9,7 +9,6 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { Deferred } from '@/components/Deferred';
 import { LongPressArea } from '@/components/LongPressArea';
 import { usePlayHaptic } from '@/hooks/usePlayHaptic';
 import { usePressPreparation, type PressPreparation } from '@/hooks/usePressPreparation';
@@ -114,11 +113,7 @@ export function Touchable({
       style={({ pressed }) => [styles.base, style, pressed && pressedStyle, disabled && styles.disabled]}
     >
       {children}
-      {onLongPress && (
-        <Deferred>
-          <LongPressArea onLongPress={handleLongPress} />
-        </Deferred>
-      )}
+      {onLongPress && <LongPressArea onLongPress={handleLongPress} />}
     </Pressable>
   );
 }

@@ -43,7 +43,6 @@ export function PenaltyColumn({ team }: { team: Team }): ReactElement {
       keyExtractor={(entryKey) => entryKey}
       renderItem={({ item }) => <PenaltyRow team={team} entryKey={item} />}
       getItemLayout={(_, index) => ({ index, length: ROW_INTERVAL, offset: index * ROW_INTERVAL })}
-      initialNumToRender={Math.ceil(VISIBLE_ROW_COUNT)}
       windowSize={3}
       alwaysBounceVertical={false}
       indicatorStyle="white"
