@@ -28,11 +28,11 @@ interface ConfirmActionDialogProps extends ActionConfirmation {
   onSubmitted: () => void;
 }
 
-async function reopenWithRetry(reopenGame: () => Promise<unknown>, toasts: ToastStore): Promise<void> {
+async function reopenGameWithRetry(reopenGame: () => Promise<unknown>, toasts: ToastStore): Promise<void> {
   try {
     await reopenGame();
   } catch {
-    showSaveFailure(toasts, () => reopenWithRetry(reopenGame, toasts));
+    showSaveFailure(toasts, () => reopenGameWithRetry(reopenGame, toasts));
   }
 }
 
@@ -61,7 +61,7 @@ export function ConfirmActionDialog(props: ConfirmActionDialogProps): ReactEleme
   }
 
   function resolveConflict(resolution: UnfinishedGameResolution): void {
-    void reopenWithRetry(() => games.reopenGame(controller, action, resolution), toasts);
+    void reopenGameWithRetry(() => games.reopenGame(controller, action, resolution), toasts);
     onSubmitted();
   }
 

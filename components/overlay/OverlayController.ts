@@ -21,7 +21,7 @@ export class OverlayController<Value> {
   readonly instances = createStore<OverlayInstances<Value>>(() => ({ open: null, prepared: null }));
   private nextKey = 0;
 
-  isOpen(): boolean {
+  isOverlayOpen(): boolean {
     return this.instances.getState().open !== null;
   }
 
@@ -39,7 +39,7 @@ export class OverlayController<Value> {
   /** Does nothing if `instance` has already been closed or replaced. */
   removeInstance(instance: OverlayInstance<Value>): void {
     if (this.instances.getState().open === instance) this.closeOverlay();
-    else this.discardPrepared(instance);
+    else this.discardPreparedInstance(instance);
   }
 
   createPressProps(value: Value): OpeningPressProps {
@@ -48,12 +48,12 @@ export class OverlayController<Value> {
       onPrepare: () => {
         const prepared = this.createInstance(value);
         this.instances.setState({ prepared });
-        return () => this.discardPrepared(prepared);
+        return () => this.discardPreparedInstance(prepared);
       },
     };
   }
 
-  private discardPrepared(instance: OverlayInstance<Value>): void {
+  private discardPreparedInstance(instance: OverlayInstance<Value>): void {
     if (this.instances.getState().prepared === instance) this.instances.setState({ prepared: null });
   }
 

@@ -7,14 +7,14 @@ import type { GameState, Penalty, PeriodTime } from '../types';
 export function moveEventsToClock(state: GameState): GameState {
   const latestTime = getLatestTime(state);
   const latestGameTimeMs = getLatestGameTimeMs(state);
-  const isEventLate = (time: PeriodTime): boolean => comparePeriodTimes(time, latestTime) > 0;
+  const isTimeLate = (time: PeriodTime): boolean => comparePeriodTimes(time, latestTime) > 0;
   const isReleaseLate = (penalty: Penalty): boolean => (penalty.releasedAtGameTimeMs ?? 0) > latestGameTimeMs;
-  if (!isEventLate(getEventIndex(state.events).latestTime) && !state.penalties.some(isReleaseLate))
+  if (!isTimeLate(getEventIndex(state.events).latestTime) && !state.penalties.some(isReleaseLate))
     return state;
 
   return {
     game: state.game,
-    events: state.events.map((event) => (isEventLate(event) ? { ...event, ...latestTime } : event)),
+    events: state.events.map((event) => (isTimeLate(event) ? { ...event, ...latestTime } : event)),
     penalties: state.penalties.map((penalty) =>
       isReleaseLate(penalty) ? { ...penalty, releasedAtGameTimeMs: latestGameTimeMs } : penalty,
     ),

@@ -27,7 +27,7 @@ export function useTeamActions(team: Team): TeamActions {
   return {
     addGoal: () => {
       // The second tap of a double tap can arrive before the sheet covers the button.
-      if (overlays.isOpen()) return;
+      if (overlays.isOverlayOpen()) return;
       const { rejection, eventId } = submitAction({ type: 'add_goal', team });
       if (!rejection && controller.getState().game.status === 'live')
         overlays.openOverlay({ kind: 'goal_entry', eventId });

@@ -57,8 +57,10 @@ export function EventFormSheet({
     const { rejection, outcomeChange } = previewOutcome(state, draftAction, nowMs);
     if (rejection) rejectDraft();
     else if (outcomeChange) setPendingAction(draftAction);
-    else hasSubmitted.current = !submitAction(draftAction).rejection;
-    if (hasSubmitted.current) onClose();
+    else if (!submitAction(draftAction).rejection) {
+      hasSubmitted.current = true;
+      onClose();
+    }
   }
 
   function saveDraft(): void {
