@@ -1,5 +1,5 @@
 import { expect, test } from '../fixtures';
-import { captureScene, openScene } from './scenes';
+import { captureScene, clickButtonsAndWait, openScene } from './scenes';
 
 const SEEDS = [
   'new',
@@ -48,8 +48,7 @@ test('live game: menu and its confirmations', async ({ page }) => {
     ['End period', 'live-end-period'],
     ['End game', 'live-end-game'],
   ] as const) {
-    await page.getByRole('button', { name: 'Game menu' }).click();
-    await page.getByRole('button', { name }).click({ trial: true });
+    await clickButtonsAndWait(page, 'Game menu');
     await captureScene(page, 'live-menu');
     await page.getByRole('button', { name }).click();
     await page.getByRole('button', { name: 'Cancel' }).click({ trial: true });

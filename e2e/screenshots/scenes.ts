@@ -1,5 +1,9 @@
 import { test, type Page } from '@playwright/test';
 
+import { getButton } from '../controls';
+
+/** Longer than a sheet's open animation, its double-tap guard and a key's pressed state. */
+export const ANIMATION_DURATION_MS = 500;
 const STATUS_BAR_INSETS = { top: 24, right: 0, bottom: 0, left: 0 };
 const INSETS_BY_WIDTH: Record<number, typeof STATUS_BAR_INSETS> = {
   390: { top: 47, right: 0, bottom: 34, left: 0 },
@@ -13,6 +17,14 @@ export async function openScene(page: Page, url: string) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.goto(url);
+}
+
+/** Waits after each click: Playwright scrolls the page when it retries a click on a sheet that is opening. */
+export async function clickButtonsAndWait(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) {
+    await getButton(page, name).click();
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+  }
 }
 
 /** Writes screenshots/<width>x<height>/<sceneName>.png. */

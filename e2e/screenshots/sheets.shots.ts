@@ -1,22 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { getButton, selectOption, typeKeys } from '../controls';
+import { selectOption, typeKeys } from '../controls';
 import { test } from '../fixtures';
-import { captureScene, openScene } from './scenes';
-
-/** Longer than a sheet's open animation, its double-tap guard and a key's pressed state. */
-const ANIMATION_DURATION_MS = 500;
+import { ANIMATION_DURATION_MS, captureScene, clickButtonsAndWait, openScene } from './scenes';
 
 async function openGame(page: Page, seed: string) {
   await openScene(page, `/${seed.startsWith('final') ? 'summary' : 'game'}/sample?seed=${seed}`);
-}
-
-/** Waits after each click: Playwright scrolls the page when it retries a click on a sheet that is opening. */
-async function clickButtonsAndWait(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) {
-    await getButton(page, name).click();
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-  }
 }
 
 async function captureSheet(page: Page, sceneName: string) {
